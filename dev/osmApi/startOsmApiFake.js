@@ -1,0 +1,3 @@
+export async function startOsmApiFake() {
+  return { functionParams: {}, functionSecrets: {}, environment: {}, addresses: {} };
+}

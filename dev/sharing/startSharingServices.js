@@ -1,0 +1,3 @@
+export async function startSharingServices() {
+  return { functionParams: {}, functionSecrets: {}, environment: {}, addresses: {} };
+}

@@ -1,0 +1,21 @@
+/** Every place category, in the order in which the app lists them. */
+export const CATEGORIES = [
+  'toilet',
+  'water',
+  'shower',
+  'fuel',
+  'campsite',
+  'caravan_site',
+  'ev_charger',
+  'parking',
+  'supermarket',
+  'pharmacy',
+  'atm',
+  'wifi',
+  'laundromat',
+  'cafe',
+  'rest_area',
+  'spring',
+  'emergency',
+  'other',
+];

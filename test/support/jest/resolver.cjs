@@ -1,0 +1,2 @@
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
+module.exports = resolveReactNative;
