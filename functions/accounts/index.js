@@ -1,1 +1,11 @@
-export {};
+import { defineCallable } from '../common/defineCallable.js';
+
+export const createProfile = defineCallable({
+  access: 'signedIn',
+  importHandler: () => import('./createProfile.js'),
+});
+
+export const grantModerator = defineCallable({
+  access: 'moderator',
+  importHandler: () => import('./grantModerator.js'),
+});
