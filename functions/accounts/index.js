@@ -9,3 +9,9 @@ export const grantModerator = defineCallable({
   access: 'moderator',
   importHandler: () => import('./grantModerator.js'),
 });
+
+export const reportError = defineCallable({
+  access: 'anyone',
+  importHandler: () => import('./reportError.js'),
+  maxRequestByteCount: 4000,
+});
