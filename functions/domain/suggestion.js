@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CATEGORIES } from './categories.js';
 import { PAYMENT_METHODS } from './place.js';
-import { CHOICE_VALUES } from './suggestionFields.js';
+import { CHOICE_VALUES, FACILITY_FIELDS } from './suggestionFields.js';
 import { ALWAYS_OPEN, parseWeeklyHours } from './weeklyHours.js';
 
 /**
@@ -69,7 +69,17 @@ export const placeFieldSchemas = {
 export const commentSchema = z.string().trim().max(MAX_COMMENT_LENGTH);
 export const rejectionNoteSchema = commentSchema.min(1, 'suggestions.validation.noteRequired');
 
-const payloadSchema = z.strictObject(placeFieldSchemas).partial();
+export const facilitySchema = z.strictObject(
+  Object.fromEntries(FACILITY_FIELDS.map((field) => [field, placeFieldSchemas[field]])),
+);
+
+const facilityChangesSchema = z
+  .partialRecord(z.enum(CATEGORIES), facilitySchema.partial())
+  .refine((facilities) => Object.keys(facilities).length === 1, 'facilities must have one key');
+
+const payloadSchema = z
+  .strictObject({ ...placeFieldSchemas, facilities: facilityChangesSchema })
+  .partial();
 
 const newPlaceRequestSchema = z.strictObject({
   kind: z.literal('new'),

@@ -38,6 +38,9 @@ export const DETAIL_FIELDS = [
   'hasPowerSupply',
 ];
 
+/** The fields that also exist for each facility of a host, such as the toilet of a café. */
+export const FACILITY_FIELDS = ['access', 'fee', 'feeAmount', 'wheelchair'];
+
 const COMMON_FIELDS = [
   'name',
   'openingHours',
