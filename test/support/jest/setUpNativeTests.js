@@ -1,0 +1,19 @@
+import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./SimulatedModal.js'));
+
+setUpTests();
+configure({ asyncUtilTimeout: 30_000 });
+
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+
+// Answers from the emulators arrive at any time, so updates outside act() are normal here.
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(message))) logError(message, ...details);
+};

@@ -1,0 +1,12 @@
+import { AppState } from 'react-native';
+
+export const appState = {
+  /** Calls `listener(isActive)` when the app enters or leaves the foreground. */
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS is "inactive" under a permission prompt or the app switcher.
+      if (state !== 'inactive') listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,13 @@
+/** Returns a listener list: `subscribe(listener)` returns its unsubscribe function. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit(value) {
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import Field from './Field.js';
+import Icon from './Icon.js';
+import { createStyles, useTheme } from './theme/theme.js';
+import { SPACING, TYPOGRAPHY } from './theme/tokens.js';
+import { useFieldStyles } from './useFieldStyles.js';
+
+/** A labelled TextInput. Props that Field does not take, `ref` included, go to the input. */
+export default function TextField({ label, isOptional, error, warning, hint, icon, trailing, style, onBlur, ...inputProps }) {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <Field {...{ label, isOptional, error, warning, hint, style }}>
+      <View style={[fieldStyles.frame, isFocused && fieldStyles.focused, error && fieldStyles.invalid, inputProps.readOnly && fieldStyles.readOnly]}>
+        {icon && <Icon name={icon} color="textMuted" />}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textMuted}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ colors, isRtl }) => ({
+  input: { flex: 1, minWidth: 0, paddingVertical: SPACING.md, paddingHorizontal: 0, fontSize: TYPOGRAPHY.rowTitle.fontSize, color: colors.text, textAlign: isRtl ? 'right' : 'left' },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+}));
