@@ -11,6 +11,7 @@
  * @property {Object<string, 'owner'|'editor'|'viewer'>} memberRoles By user id.
  * @property {Object<string, string>} memberNames By user id.
  * @property {number} version Rises by one for each write to the trip's fields or to a stop.
+ * @property {number} stopCount Without deleted stops.
  * @property {number} createdAt
  * @property {number} updatedAt
  * @property {?number} deletedAt A deleted trip keeps only this, `id`, `ownerId` and no members.

@@ -66,7 +66,8 @@ export function createSyncEngine({ userQueue, tripCopies, callFunction }) {
     const applied = settled.filter(({ conflictReason }) => !conflictReason);
     await userQueue.update(settled.filter(({ conflictReason }) => conflictReason));
     const superseded = getOperations(tripId).filter(
-      (earlier) => earlier.conflictReason && applied.some((item) => supersedesDelete(item, earlier)),
+      (earlier) =>
+        earlier.conflictReason && applied.some((item) => supersedesDelete(item, earlier)),
     );
     await userQueue.remove([...superseded, ...applied]);
   }

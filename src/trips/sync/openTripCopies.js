@@ -48,7 +48,9 @@ export async function openTripCopies(userStorage) {
 
   /** Stores `trip` and the stops that changed since the version of the local copy. */
   async function saveChanges(trip, changedStops) {
-    await userStorage.writeRecords(changedStops.map((stop) => [getStopKey(trip.id, stop.id), stop]));
+    await userStorage.writeRecords(
+      changedStops.map((stop) => [getStopKey(trip.id, stop.id), stop]),
+    );
     // The trip's version claims that the stops are complete, so it is written after them.
     await userStorage.writeRecords([[getTripKey(trip.id), trip]]);
     const stops = { ...getCopy(trip.id)?.stops };
