@@ -1,0 +1,22 @@
+import { useStore } from 'zustand';
+import { useServices } from '../../core/ServicesContext.js';
+import { useIsOffline } from './useIsOffline.js';
+
+function getStatus({ tripsById, isLoaded, isComplete }, tripId, isOffline) {
+  if (tripsById[tripId]) return 'ready';
+  if (isComplete) return 'gone';
+  return isLoaded && isOffline ? 'unavailable' : 'loading';
+}
+
+/**
+ * Returns `{ trip, status, isOffline }`. `trip` is a live `TripView` (see replayOperations.js), or
+ * null unless `status` is 'ready'. The other statuses are 'loading', 'unavailable' (offline and not
+ * on this device) and 'gone' (deleted, or the user is no longer a member).
+ */
+export function useTrip(tripId) {
+  const { tripStore } = useServices();
+  const isOffline = useIsOffline();
+  const trip = useStore(tripStore, (state) => state.tripsById[tripId] ?? null);
+  const status = useStore(tripStore, (state) => getStatus(state, tripId, isOffline));
+  return { trip, status, isOffline };
+}
