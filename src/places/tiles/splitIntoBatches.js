@@ -1,0 +1,5 @@
+export function splitIntoBatches(items, batchSize) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
