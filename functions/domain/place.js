@@ -150,6 +150,6 @@ export function getFacility(place, category) {
 
 /** Returns the `Place` in the data of a `places` document, without the server's own fields. */
 export function parsePlaceDocument(data) {
-  const { geohash, extractIds, searchKeys, ...place } = data;
+  const { geohash, extractIds, importTimes, searchKeys, alternateNames, address, ...place } = data;
   return place;
 }

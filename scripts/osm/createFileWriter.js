@@ -1,0 +1,32 @@
+import { open, rename, rm } from 'node:fs/promises';
+import { compilePlace } from '../../functions/catalogue/compilePlace.js';
+
+const BUFFERED_LINE_COUNT = 200;
+
+/** Returns a writer of one place per line. `outputPath` changes only when the import completes. */
+export async function createFileWriter(outputPath) {
+  const partialPath = `${outputPath}.partial`;
+  const file = await open(partialPath, 'w');
+  const startedAt = Date.now();
+  const lines = [];
+  const flushLines = () => file.appendFile(lines.splice(0).join(''));
+
+  return {
+    async addPlace({ entity }) {
+      lines.push(`${JSON.stringify(compilePlace(entity, startedAt))}\n`);
+      if (lines.length === BUFFERED_LINE_COUNT) await flushLines();
+    },
+    // Localities serve only search, which needs Firestore.
+    addLocality() {},
+    async commit() {
+      await flushLines();
+      await file.close();
+      await rename(partialPath, outputPath);
+      return { removedCount: 0 };
+    },
+    async close() {
+      await file.close();
+      await rm(partialPath, { force: true });
+    },
+  };
+}
