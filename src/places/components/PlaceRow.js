@@ -1,0 +1,89 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getBearingDegrees, getDistanceMeters } from '../../../functions/domain/geometry.js';
+import CategoryDisc from '../../ui/CategoryDisc.js';
+import Icon from '../../ui/Icon.js';
+import Row from '../../ui/Row.js';
+import Tag from '../../ui/Tag.js';
+import Text from '../../ui/Text.js';
+import Touchable from '../../ui/Touchable.js';
+import { SPACING } from '../../ui/theme/tokens.js';
+import { useCurrentTime } from '../hooks/useCurrentTime.js';
+import { useTextContext } from '../hooks/useTextContext.js';
+import { describeOpenState } from '../hours/describeOpenState.js';
+import { getPlaceTags } from '../placeTags.js';
+import { getPlaceTitle, getShownCategory } from '../placeTitle.js';
+import { useDevicePosition } from '../position/useDevicePosition.js';
+import OpenStateText from './OpenStateText.js';
+
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
+
+function describeHeading(position, place, { t, formatters }) {
+  const bearingDegrees = getBearingDegrees(position, place);
+  const distance = formatters.formatDistance(getDistanceMeters(position, place));
+  const compassPoint = COMPASS_POINTS[Math.round(bearingDegrees / 45) % COMPASS_POINTS.length];
+  return { bearingDegrees, distance, label: t(`place.directions.${compassPoint}`, { distance }) };
+}
+
+/**
+ * A place in a list, as seen under the optional `category`. `onPress` receives the place. The
+ * distance and the north-up arrow appear only while the device's position is known.
+ */
+function PlaceRow({ place, category, onPress, style, ...touchableProps }) {
+  const context = useTextContext();
+  const { position } = useDevicePosition();
+  const shownCategory = getShownCategory(place, category);
+  const title = getPlaceTitle(place, shownCategory, context);
+  const openState = describeOpenState(place, useCurrentTime(), context);
+  const tags = getPlaceTags(place, shownCategory, context);
+  const heading = position && describeHeading(position, place, context);
+  const spokenParts = [
+    title,
+    heading?.label,
+    openState.label,
+    openState.detail,
+    ...tags.map(({ label }) => label),
+  ];
+
+  return (
+    <Touchable
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(place)}
+      style={[styles.row, style]}
+      {...touchableProps}
+    >
+      <CategoryDisc category={shownCategory} />
+      <View style={styles.texts}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        <OpenStateText openState={openState} variant="secondary" />
+        {tags.length > 0 && (
+          <Row isWrapping gap={SPACING.xs} style={styles.tags}>
+            {tags.map((tag) => (
+              <Tag key={tag.label} {...tag} />
+            ))}
+          </Row>
+        )}
+      </View>
+      {heading && (
+        <Row gap={SPACING.xs}>
+          <View style={{ transform: [{ rotate: `${Math.round(heading.bearingDegrees)}deg` }] }}>
+            <Icon name="material:navigation" size={16} color="link" />
+          </View>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+            {heading.distance}
+          </Text>
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+export default memo(PlaceRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  texts: { flex: 1, gap: 1 },
+  tags: { marginTop: SPACING.xs },
+});
