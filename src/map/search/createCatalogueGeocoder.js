@@ -12,7 +12,7 @@ function coarsenPoint({ lat, lon }) {
 export function createCatalogueGeocoder(backend) {
   return {
     async search({ query, near, language }) {
-      const request = { query, language, ...(near && { near: coarsenPoint(near) }) };
+      const request = { query, language, ...(near && { origin: coarsenPoint(near) }) };
       const { results } = await backend.callFunction('searchCatalogue', request, {
         timeoutMs: SEARCH_TIMEOUT_MS,
       });
