@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useRequireAccount } from '../../account/hooks/useRequireAccount.js';
 import Button from '../../ui/Button.js';
 import Row from '../../ui/Row.js';
 import { SPACING } from '../../ui/theme/tokens.js';
@@ -30,7 +29,6 @@ export default function PlaceDetails({
   const context = useTextContext();
   const { t } = context;
   const navigation = useNavigation();
-  const requireAccount = useRequireAccount();
   const navigateToPoint = useNavigateToPoint();
   const now = useCurrentTime();
   const shownCategory = getShownCategory(place, category);
@@ -38,7 +36,7 @@ export default function PlaceDetails({
   const params = { place, category: shownCategory };
 
   function suggestChange(field) {
-    requireAccount(() => navigation.navigate('SuggestPlace', { ...params, field }));
+    navigation.navigate('SuggestPlace', { ...params, field });
   }
 
   return (
@@ -61,7 +59,7 @@ export default function PlaceDetails({
           variant="tonal"
           icon="add"
           label={t('place.addToTrip')}
-          onPress={() => requireAccount(() => navigation.navigate('AddToTrip', params))}
+          onPress={() => navigation.navigate('AddToTrip', params)}
           style={styles.action}
         />
       </Row>
