@@ -26,6 +26,10 @@ function createRequestOperation(operation, knownVersion) {
   return { sequenceNumber, entity, entityId, op, body, baseVersion };
 }
 
+function isTripDeletion({ entity, op }) {
+  return entity === 'trip' && op === 'delete';
+}
+
 /** Returns true when `later`, once applied, decides what the refused delete `earlier` asked. */
 function supersedesDelete(later, earlier) {
   return (
@@ -75,7 +79,7 @@ export function createSyncEngine({ userQueue, tripCopies, callFunction }) {
   async function handleAccessLoss(tripId, conflictReason) {
     const operations = getOperations(tripId);
     await tripCopies.removeCopy(tripId);
-    if (operations.some(({ entity, op }) => entity === 'trip' && op === 'delete')) {
+    if (getPendingOperations(tripId).some(isTripDeletion)) {
       await userQueue.remove(operations);
     } else {
       await userQueue.update(operations.map((operation) => ({ ...operation, conflictReason })));

@@ -56,9 +56,10 @@ function createInsertion({ trip, fieldList, index, createId }) {
  * Returns the trip edits. Each resolves once it is on disk and visible, without waiting for the
  * server. It rejects with a zod error for invalid fields, or with the reason `trip-deleted`,
  * `read-only` or `stop-limit`. A stop that was deleted meanwhile can still be edited: the edit
- * becomes a conflict, so the text is kept.
+ * becomes a conflict, so the text is kept. A stop's fields can include `place`, the snapshot of
+ * the place that `placeId` names.
  */
-export function createTripEditor({ getTrip, enqueue, createId }) {
+export function createTripEditor({ getTrip, enqueue, savePlace, createId }) {
   function getEditableTrip(tripId, hasPermission) {
     const trip = getTrip(tripId);
     if (!trip) throw createTripError(CONFLICT_REASONS.tripDeleted, `trip ${tripId} is unknown`);
@@ -68,12 +69,17 @@ export function createTripEditor({ getTrip, enqueue, createId }) {
     return trip;
   }
 
+  async function savePlaces(fieldList) {
+    await Promise.all(fieldList.filter(({ place }) => place).map(({ place }) => savePlace(place)));
+  }
+
   /** Returns the id of the new trip. `fields` needs `title` and `currency`. */
   async function createTrip(fields, stopFieldList = []) {
     const body = tripFieldsSchema.parse({ ...TRIP_DEFAULTS, ...fields });
     const trip = { ...body, id: createId(), version: 0, stops: [] };
     const { drafts } = createInsertion({ trip, fieldList: stopFieldList, index: 0, createId });
     await enqueue([{ ...createTripDraft(trip, 'upsert', body), isCreation: true }, ...drafts]);
+    await savePlaces(stopFieldList);
     return trip.id;
   }
 
@@ -100,6 +106,7 @@ export function createTripEditor({ getTrip, enqueue, createId }) {
     const insertion = { trip, fieldList, index: Math.min(index, trip.stops.length), createId };
     const { stopIds, drafts } = createInsertion(insertion);
     await enqueue(drafts);
+    await savePlaces(fieldList);
     return stopIds;
   }
 
@@ -114,6 +121,7 @@ export function createTripEditor({ getTrip, enqueue, createId }) {
     const stop = trip.stopsById[stopId];
     const body = getChangedFields(stop, stopFieldsSchema.parse({ ...stop, ...fields }));
     if (Object.keys(body).length > 0) await enqueue([createStopDraft(trip, stop, 'upsert', body)]);
+    await savePlaces([fields]);
   }
 
   /** `toIndex` is the stop's index after the move. `fields` can set `date` in the same write. */

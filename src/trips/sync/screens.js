@@ -1,1 +1,3 @@
-export const SYNC_SCREENS = [];
+import SyncStatusScreen from './SyncStatusScreen.js';
+
+export const SYNC_SCREENS = [{ name: 'SyncStatus', component: SyncStatusScreen }];

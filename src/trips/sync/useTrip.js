@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../core/ServicesContext.js';
 import { useIsOffline } from './useIsOffline.js';
@@ -14,9 +15,15 @@ function getStatus({ tripsById, isLoaded, isComplete }, tripId, isOffline) {
  * on this device) and 'gone' (deleted, or the user is no longer a member).
  */
 export function useTrip(tripId) {
-  const { tripStore } = useServices();
+  const { tripStore, stopPlaces } = useServices();
   const isOffline = useIsOffline();
   const trip = useStore(tripStore, (state) => state.tripsById[tripId] ?? null);
   const status = useStore(tripStore, (state) => getStatus(state, tripId, isOffline));
+  const stops = trip?.stops;
+
+  useEffect(() => {
+    if (stops && !isOffline) stopPlaces.refreshPlaces(stops);
+  }, [stops, isOffline, stopPlaces]);
+
   return { trip, status, isOffline };
 }
