@@ -1,3 +1,29 @@
-export function createMapServices() {
-  return {};
+import { z } from 'zod';
+import { EMPTY_FILTERS, filtersSchema } from '../../functions/domain/filters.js';
+import { createPersistedStore } from './services/createPersistedStore.js';
+import { WORLD_CAMERA } from './viewport.js';
+
+const cameraSchema = z.object({ lat: z.number(), lon: z.number(), zoom: z.number() });
+
+/** `filterStore` holds `{ filters }` and `mapViewStore` holds `{ camera }`. */
+export function createMapServices({ adapters: { storage } }) {
+  const filters = createPersistedStore({
+    storage,
+    field: 'filters',
+    schema: filtersSchema,
+    initialValue: EMPTY_FILTERS,
+  });
+  const camera = createPersistedStore({
+    storage,
+    field: 'camera',
+    schema: cameraSchema,
+    initialValue: WORLD_CAMERA,
+  });
+
+  function start() {
+    const stopFunctions = [filters.start(), camera.start()];
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  return { filterStore: filters.store, mapViewStore: camera.store, start };
 }

@@ -6,6 +6,8 @@ const WORLD_SIZE_AT_ZOOM_0 = 256;
 const MAX_LAT = 85.05;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+export const WORLD_CAMERA = { lat: 35, lon: 10, zoom: 2 };
+
 export function getWorldSize(zoom) {
   return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
 }
@@ -21,7 +23,7 @@ export function projectLat(lat) {
   return 0.5 - Math.atanh(Math.sin(clampedLat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
 }
 
-function unprojectLat(y) {
+export function unprojectLat(y) {
   return Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
 }
 

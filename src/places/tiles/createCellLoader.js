@@ -1,5 +1,6 @@
-import pTimeout, { TimeoutError } from 'p-timeout';
+import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
+import { isNetworkError } from '../../core/errors.js';
 import { createCell, isCellFresh } from './cell.js';
 import { splitIntoBatches } from './splitIntoBatches.js';
 
@@ -7,10 +8,9 @@ import { splitIntoBatches } from './splitIntoBatches.js';
 const CELLS_PER_QUERY = 10;
 const QUERY_TIMEOUT_MS = 10_000;
 const MAX_MEMORY_PLACE_COUNT = 60_000;
-const UNREACHABLE_CODES = ['unavailable', 'deadline-exceeded'];
 
 function getFailureStatus(error) {
-  if (error instanceof TimeoutError || UNREACHABLE_CODES.includes(error.code)) return 'offline';
+  if (isNetworkError(error)) return 'offline';
   console.warn('Loading place tiles failed', error);
   return 'failed';
 }
