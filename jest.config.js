@@ -14,6 +14,7 @@ const ESM_PACKAGES = [
   'p-limit',
   'p-timeout',
   'suncalc',
+  'uuid',
   'supercluster',
   'yocto-queue',
 ];
@@ -25,6 +26,9 @@ const REACT_NATIVE_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   'standard-navigation',
+  'react-freeze',
+  'use-latest-callback',
+  'nanoid',
 ];
 const EMULATOR_SETUP = '<rootDir>/test/support/jest/setUpEmulatorTests.js';
 

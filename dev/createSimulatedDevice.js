@@ -3,7 +3,15 @@ import { createEmitter } from '../src/adapters/createEmitter.js';
 
 const DEFAULT_STATE = {
   isConnected: true,
-  locale: { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', currencyCode: 'EUR', measurementSystem: 'metric', firstWeekday: 2 },
+  isRtl: false,
+  locale: {
+    languageTag: 'en-GB',
+    languageCode: 'en',
+    regionCode: 'GB',
+    currencyCode: 'EUR',
+    measurementSystem: 'metric',
+    firstWeekday: 2,
+  },
   // Null follows the real clock.
   timeMs: null,
   // With a null position, a request for it never resolves.
@@ -31,13 +39,18 @@ function createLocation({ getState, setState, subscribe }) {
     getPermission: async () => getState().permission,
     async requestPermission() {
       const { permission, permissionAnswer } = getState();
-      if (permission === 'undetermined' || permission === 'denied') setState({ permission: permissionAnswer });
+      if (permission === 'undetermined' || permission === 'denied')
+        setState({ permission: permissionAnswer });
       return getState().permission;
     },
     hasServicesEnabled: async () => getState().hasLocationServices,
-    getCurrentPosition: () => new Promise((resolve) => getState().position && resolve(getState().position)),
+    getCurrentPosition: () =>
+      new Promise((resolve) => getState().position && resolve(getState().position)),
     watchPosition: async (listener) =>
-      subscribe(({ position }, previous) => position && position !== previous.position && listener(position)),
+      subscribe(
+        ({ position }, previous) =>
+          position && position !== previous.position && listener(position),
+      ),
   };
 }
 
@@ -48,7 +61,11 @@ function createLocation({ getState, setState, subscribe }) {
 export function createSimulatedDevice(initialState) {
   const store = createStore(() => ({ ...DEFAULT_STATE, ...initialState }));
   const { getState, setState } = store;
-  const [activityEvents, urlEvents, errorEvents] = [createEmitter(), createEmitter(), createEmitter()];
+  const [activityEvents, urlEvents, errorEvents] = [
+    createEmitter(),
+    createEmitter(),
+    createEmitter(),
+  ];
 
   async function recordValue(listName, value) {
     setState({ [listName]: [...getState()[listName], value] });
@@ -60,22 +77,33 @@ export function createSimulatedDevice(initialState) {
 
   const adapters = {
     appearance: {
-      isRtl: initialState.isRtl ?? false,
+      get isRtl() { return getState().isRtl; },
       applyTheme() {},
       reloadWithDirection: (isRtl) => recordValue('requestedDirections', isRtl ? 'rtl' : 'ltr'),
     },
     appState: { subscribe: activityEvents.subscribe },
     clipboard: { copyText: (text) => recordValue('copiedTexts', text) },
     clock: { getTimeMs: () => getState().timeMs ?? Date.now() },
-    device: { appVersion: '1.0.0', createId: () => crypto.randomUUID(), getLocale: () => getState().locale },
+    device: {
+      appVersion: '1.0.0',
+      createId: () => crypto.randomUUID(),
+      getLocale: () => getState().locale,
+    },
     dialogs: {
-      requestConfirmation: (dialog) => new Promise((resolve) => setState({ dialog: { ...dialog, resolve } })),
+      requestConfirmation: (dialog) =>
+        new Promise((resolve) => setState({ dialog: { ...dialog, resolve } })),
     },
     errors: { subscribe: errorEvents.subscribe, report: errorEvents.emit },
     files: {
       async pickFile() {
         const file = getState().pickedFile;
-        return file && { name: file.name, byteCount: file.bytes.length, readBytes: async () => Uint8Array.from(file.bytes) };
+        return (
+          file && {
+            name: file.name,
+            byteCount: file.bytes.length,
+            readBytes: async () => Uint8Array.from(file.bytes),
+          }
+        );
       },
       shareFile: (file) => recordValue('sharedFiles', file),
     },
@@ -108,5 +136,11 @@ export function createSimulatedDevice(initialState) {
     resolve(isConfirmed);
   }
 
-  return { adapters, store, answerDialog, setIsActive: activityEvents.emit, openLink: urlEvents.emit };
+  return {
+    adapters,
+    store,
+    answerDialog,
+    setIsActive: activityEvents.emit,
+    openLink: urlEvents.emit,
+  };
 }

@@ -1,12 +1,13 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { isRtlLocale, resolveLocale } from '../functions/domain/locales.js';
 import { useServices } from './core/ServicesContext.js';
 import LocaleProvider from './i18n/LocaleProvider.js';
+import { useDeviceLocale } from './i18n/useDeviceLocale.js';
 import { ICON_FONTS } from './ui/Icon.js';
 import { ThemeContext, createTheme } from './ui/theme/theme.js';
 
@@ -18,12 +19,13 @@ export default function AppFrame({ children }) {
   const isSessionKnown = useStore(sessionStore, (session) => session.status !== 'loading');
   // Markers are drawn as snapshots, so their glyphs must be there from the first frame.
   const [areFontsLoaded, fontError] = useFonts(ICON_FONTS);
-  const [deviceLocale] = useState(adapters.device.getLocale);
+  const deviceLocale = useDeviceLocale();
   const systemScheme = useColorScheme();
 
   const locale = settings.locale ?? resolveLocale(deviceLocale.languageTag);
   const isDark = (settings.theme === 'system' ? systemScheme : settings.theme) === 'dark';
-  const theme = useMemo(() => createTheme({ isDark, isRtl: appearance.isRtl }), [isDark, appearance]);
+  const { isRtl } = appearance;
+  const theme = useMemo(() => createTheme({ isDark, isRtl }), [isDark, isRtl]);
   const isReady = settings.isLoaded && isSessionKnown;
 
   useEffect(() => {
@@ -31,8 +33,9 @@ export default function AppFrame({ children }) {
   }, [isReady, settings.theme, appearance]);
 
   useEffect(() => {
-    if (isReady && isRtlLocale(locale) !== appearance.isRtl) appearance.reloadWithDirection(isRtlLocale(locale));
-  }, [isReady, locale, appearance]);
+    if (isReady && isRtlLocale(locale) !== isRtl)
+      appearance.reloadWithDirection(isRtlLocale(locale));
+  }, [isReady, locale, isRtl, appearance]);
 
   if (!isReady || !(areFontsLoaded || fontError)) return null;
   return (

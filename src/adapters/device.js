@@ -8,7 +8,8 @@ export const device = {
 
   /** `firstWeekday` is 1 for Sunday and 2 for Monday. */
   getLocale() {
-    const { languageTag, languageCode, regionCode, currencyCode, measurementSystem } = getLocales()[0];
+    const { languageTag, languageCode, regionCode, currencyCode, measurementSystem } =
+      getLocales()[0];
     const firstWeekday = getCalendars()[0].firstWeekday ?? 2;
     return { languageTag, languageCode, regionCode, currencyCode, measurementSystem, firstWeekday };
   },

@@ -1,6 +1,11 @@
 import * as Location from 'expo-location';
 
-const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, distanceInterval: 10, timeInterval: 3000, mayShowUserSettingsDialog: false };
+const WATCH_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  distanceInterval: 10,
+  timeInterval: 3000,
+  mayShowUserSettingsDialog: false,
+};
 const MAX_CACHED_POSITION_AGE_MS = 30_000;
 const MAX_CACHED_POSITION_ERROR_METERS = 100;
 
@@ -20,13 +25,21 @@ export const location = {
 
   /** Has no timeout of its own. */
   async getCurrentPosition() {
-    const cachedPosition = await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS, requiredAccuracy: MAX_CACHED_POSITION_ERROR_METERS });
+    const cachedPosition = await Location.getLastKnownPositionAsync({
+      maxAge: MAX_CACHED_POSITION_AGE_MS,
+      requiredAccuracy: MAX_CACHED_POSITION_ERROR_METERS,
+    });
     // Balanced accuracy relies on network positioning, which fails where there is no signal.
-    return toPoint(cachedPosition ?? (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })));
+    return toPoint(
+      cachedPosition ??
+        (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+    );
   },
 
   async watchPosition(listener) {
-    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (position) => listener(toPoint(position)));
+    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (position) =>
+      listener(toPoint(position)),
+    );
     return () => subscription.remove();
   },
 };

@@ -12,7 +12,11 @@ afterEach(() => jest.restoreAllMocks());
 test('the Firebase configuration comes from the environment', () => {
   jest.replaceProperty(process, 'env', ENVIRONMENT);
 
-  expect(readConfig().firebaseConfig).toEqual({ apiKey: 'key', projectId: 'project', appId: 'app' });
+  expect(readConfig().firebaseConfig).toEqual({
+    apiKey: 'key',
+    projectId: 'project',
+    appId: 'app',
+  });
 });
 
 test('the error names the missing variable', () => {

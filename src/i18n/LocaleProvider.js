@@ -13,7 +13,9 @@ export default function LocaleProvider({ locale, units, deviceLocale, children }
     const isDeviceLanguage = resolveLocale(deviceLocale.languageTag) === locale;
     const deviceUnits = ['us', 'uk'].includes(deviceLocale.measurementSystem) ? 'mi' : 'km';
     return createFormatters({
-      languageTag: isDeviceLanguage ? [locale, deviceLocale.regionCode].filter(Boolean).join('-') : locale,
+      languageTag: isDeviceLanguage
+        ? [locale, deviceLocale.regionCode].filter(Boolean).join('-')
+        : locale,
       units: units ?? deviceUnits,
       t: i18n.t,
     });

@@ -24,13 +24,18 @@ export function createFormatters({ languageTag, units, t }) {
 
   function getIntlFormatter(Formatter, options) {
     const cacheKey = JSON.stringify(options);
-    if (!intlFormatters.has(cacheKey)) intlFormatters.set(cacheKey, new Formatter(languageTag, options));
+    if (!intlFormatters.has(cacheKey))
+      intlFormatters.set(cacheKey, new Formatter(languageTag, options));
     return intlFormatters.get(cacheKey);
   }
 
   function formatUtc(date, options) {
     // The calendar is fixed because the date picker is Gregorian in every locale.
-    return getIntlFormatter(Intl.DateTimeFormat, { ...options, calendar: 'gregory', timeZone: 'UTC' }).format(date);
+    return getIntlFormatter(Intl.DateTimeFormat, {
+      ...options,
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    }).format(date);
   }
 
   function formatNumber(value, maximumFractionDigits = 0) {
@@ -44,17 +49,25 @@ export function createFormatters({ languageTag, units, t }) {
   function formatDistance(meters) {
     if (units === 'mi') {
       const miles = meters / METERS_PER_MILE;
-      if (miles < 0.1) return t('units.feet', { value: formatNumber(roundToTen(meters / METERS_PER_FOOT)) });
+      if (miles < 0.1)
+        return t('units.feet', { value: formatNumber(roundToTen(meters / METERS_PER_FOOT)) });
       return t('units.miles', { value: formatLongDistance(miles) });
     }
-    if (roundToTen(meters) < 1000) return t('units.meters', { value: formatNumber(roundToTen(meters)) });
+    if (roundToTen(meters) < 1000)
+      return t('units.meters', { value: formatNumber(roundToTen(meters)) });
     return t('units.kilometers', { value: formatLongDistance(meters / 1000) });
   }
 
   /** Formats `amount` in major units. A currency without minor units shows a fraction if it has one. */
   function formatMoney(amount, currency) {
-    const fractionOptions = Number.isInteger(amount) ? {} : { minimumFractionDigits: 2, maximumFractionDigits: 2 };
-    return getIntlFormatter(Intl.NumberFormat, { style: 'currency', currency, ...fractionOptions }).format(amount);
+    const fractionOptions = Number.isInteger(amount)
+      ? {}
+      : { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+    return getIntlFormatter(Intl.NumberFormat, {
+      style: 'currency',
+      currency,
+      ...fractionOptions,
+    }).format(amount);
   }
 
   /** Formats a YYYY-MM-DD `date` in a style of DATE_STYLES, identically in every time zone. */
@@ -65,7 +78,9 @@ export function createFormatters({ languageTag, units, t }) {
   /** Formats two dates, either of which may be null. The year is left out when it is `currentYear`. */
   function formatDateRange(startDate, endDate, currentYear) {
     const [firstDate, lastDate] = [startDate ?? endDate, endDate ?? startDate];
-    const isInCurrentYear = [firstDate, lastDate].every((date) => date.startsWith(`${currentYear}-`));
+    const isInCurrentYear = [firstDate, lastDate].every((date) =>
+      date.startsWith(`${currentYear}-`),
+    );
     const style = isInCurrentYear ? 'dayMonth' : 'dayMonthYear';
     const [start, end] = [firstDate, lastDate].map((date) => formatDate(date, style));
     return firstDate === lastDate ? start : t('common.range', { start, end });
@@ -87,5 +102,16 @@ export function createFormatters({ languageTag, units, t }) {
     return formatUtc(new Date(Date.UTC(2024, 0, 1 + weekdayIndex)), { weekday: width });
   }
 
-  return { languageTag, units, formatNumber, formatDistance, formatMoney, formatDate, formatDateRange, formatInstantDate, formatTimeOfDay, formatWeekday };
+  return {
+    languageTag,
+    units,
+    formatNumber,
+    formatDistance,
+    formatMoney,
+    formatDate,
+    formatDateRange,
+    formatInstantDate,
+    formatTimeOfDay,
+    formatWeekday,
+  };
 }

@@ -8,7 +8,10 @@ export function createI18n(locale) {
   i18n.init({
     lng: locale,
     fallbackLng: 'en',
-    resources: { en: { translation: LOCALE_LOADERS.en() }, [locale]: { translation: LOCALE_LOADERS[locale]?.() ?? {} } },
+    resources: {
+      en: { translation: LOCALE_LOADERS.en() },
+      [locale]: { translation: LOCALE_LOADERS[locale]?.() ?? {} },
+    },
     initAsync: false,
     // React Native renders values as text; a value that looks like a placeholder stays literal.
     interpolation: { escapeValue: false, skipOnVariables: true },

@@ -22,11 +22,22 @@ export default function RootNavigator() {
   const linkingOptions = useMemo(() => createLinkingOptions(linking), [linking]);
 
   return (
-    <NavigationContainer theme={navigationTheme} direction={theme.isRtl ? 'rtl' : 'ltr'} linking={linkingOptions} onReady={splash.hide}>
+    <NavigationContainer
+      theme={navigationTheme}
+      direction={theme.isRtl ? 'rtl' : 'ltr'}
+      linking={linkingOptions}
+      onReady={splash.hide}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {STACK_ROUTES.map(({ name, component, options, getId }) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} getId={getId} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+            getId={getId}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -25,7 +25,9 @@ export default function TabNavigator() {
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
       tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-      tabBarIcon: ({ focused, color }) => <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />,
+      tabBarIcon: ({ focused, color }) => (
+        <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+      ),
     };
   }
 

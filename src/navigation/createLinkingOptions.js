@@ -6,8 +6,6 @@ export function createLinkingOptions(linking) {
       initialRouteName: 'Tabs',
       screens: { Tabs: { screens: { Trips: 'trips' } }, SharedTrip: 't/:token' },
     },
-    // React Navigation derives a route from any other path; none may take parameters from a URL.
-    filter: (url) => /\/(t\/[^/]+\/?|trips)([?#].*)?$/.test(url),
     getInitialURL: linking.getInitialUrl,
     subscribe: linking.subscribe,
   };

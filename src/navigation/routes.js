@@ -33,5 +33,7 @@ const ROUTES = [
   },
 }));
 
-export const TAB_ROUTES = ['Map', 'Favourites', 'Trips', 'Profile'].map((name) => ROUTES.find((route) => route.name === name) ?? { name, component: () => null });
+export const TAB_ROUTES = ['Map', 'Favourites', 'Trips', 'Profile'].map(
+  (name) => ROUTES.find((route) => route.name === name) ?? { name, component: () => null },
+);
 export const STACK_ROUTES = ROUTES.filter((route) => !route.isTab);

@@ -26,7 +26,14 @@ export default function ActionMenu({ actions, onClose, ...sheetProps }) {
     <ModalSheet onClose={onClose} onDismiss={runChosenAction} {...sheetProps}>
       <Card isList>
         {actions.map((action) => (
-          <ListRow key={action.label} icon={action.icon} title={action.label} isDanger={action.isDanger} trailing={null} onPress={() => chooseAction(action)} />
+          <ListRow
+            key={action.label}
+            icon={action.icon}
+            title={action.label}
+            isDanger={action.isDanger}
+            trailing={null}
+            onPress={() => chooseAction(action)}
+          />
         ))}
       </Card>
     </ModalSheet>

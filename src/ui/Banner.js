@@ -8,20 +8,41 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES } from './theme/tokens.js';
 const ACTION_HIT_SLOP = 12;
 
 /** A notice with a bold `title`, a `message`, or both, and an optional action. */
-export default function Banner({ tone = 'warning', icon = 'alert-circle-outline', title, message, actionLabel, onAction, style }) {
+export default function Banner({
+  tone = 'warning',
+  icon = 'alert-circle-outline',
+  title,
+  message,
+  actionLabel,
+  onAction,
+  style,
+}) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
       <Icon name={icon} color={foreground} />
       <View style={styles.content}>
         <View accessible role="alert" style={styles.texts}>
-          {title && <Text variant="secondaryStrong" color={foreground}>{title}</Text>}
-          {message && <Text variant="secondary" color={foreground}>{message}</Text>}
+          {title && (
+            <Text variant="secondaryStrong" color={foreground}>
+              {title}
+            </Text>
+          )}
+          {message && (
+            <Text variant="secondary" color={foreground}>
+              {message}
+            </Text>
+          )}
         </View>
         {actionLabel && (
           <Touchable onPress={onAction} hitSlop={ACTION_HIT_SLOP}>
-            <Text variant="bodyStrong" color={foreground} style={styles.action}>{actionLabel}</Text>
+            <Text variant="bodyStrong" color={foreground} style={styles.action}>
+              {actionLabel}
+            </Text>
           </Touchable>
         )}
       </View>
@@ -30,8 +51,23 @@ export default function Banner({ tone = 'warning', icon = 'alert-circle-outline'
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: SPACING.md, paddingVertical: 10, borderRadius: RADIUS.card },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md, rowGap: SPACING.xs },
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   action: { textDecorationLine: 'underline' },
 });

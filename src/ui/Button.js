@@ -16,7 +16,15 @@ const VARIANTS = {
 };
 
 /** `variant` is a key of VARIANTS. While `isLoading`, it shows progress and ignores presses. */
-export default function Button({ label, icon, variant = 'primary', isLoading = false, onPress, style, ...touchableProps }) {
+export default function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isLoading = false,
+  onPress,
+  style,
+  ...touchableProps
+}) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
@@ -24,7 +32,12 @@ export default function Button({ label, icon, variant = 'primary', isLoading = f
       aria-label={label}
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, background && { backgroundColor: colors[background] }, variant === 'floating' && styles.floating, style]}
+      style={[
+        styles.button,
+        background && { backgroundColor: colors[background] },
+        variant === 'floating' && styles.floating,
+        style,
+      ]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator size="small" color={colors[foreground]} />}
@@ -47,6 +60,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
   },
-  floating: { minHeight: 52, paddingHorizontal: 20, borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
+  floating: {
+    minHeight: 52,
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.pill,
+    boxShadow: FLOATING_SHADOW,
+  },
   label: { flexShrink: 1 },
 });

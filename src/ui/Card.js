@@ -21,7 +21,13 @@ export default function Card({ isList, style, children, ...viewProps }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { overflow: 'hidden', borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   padded: { padding: SPACING.lg, gap: SPACING.md },
   divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -9,7 +9,14 @@ export default function CategoryDisc({ category, size = 40, hasRing, style }) {
   const styles = useStyles();
   const { color, icon } = CATEGORY_STYLES[category];
   return (
-    <View style={[styles.disc, hasRing && styles.ring, { width: size, height: size, backgroundColor: color }, style]}>
+    <View
+      style={[
+        styles.disc,
+        hasRing && styles.ring,
+        { width: size, height: size, backgroundColor: color },
+        style,
+      ]}
+    >
       <Icon name={icon} size={Math.round(size * 0.56)} color="onPrimary" />
     </View>
   );
@@ -17,5 +24,9 @@ export default function CategoryDisc({ category, size = 40, hasRing, style }) {
 
 const useStyles = createStyles(({ colors }) => ({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
-  ring: { borderWidth: 2, borderColor: colors.onPrimary, boxShadow: '0px 1px 3px rgba(0, 0, 0, 0.35)' },
+  ring: {
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
+    boxShadow: '0px 1px 3px rgba(0, 0, 0, 0.35)',
+  },
 }));

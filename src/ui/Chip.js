@@ -16,7 +16,15 @@ function getGlyph({ icon, category, isDark }) {
 }
 
 /** A toggle with the glyph of `category`, or `icon`, and an optional `count`. */
-export default function Chip({ label, icon, category, count, isSelected, isFloating, ...touchableProps }) {
+export default function Chip({
+  label,
+  icon,
+  category,
+  count,
+  isSelected,
+  isFloating,
+  ...touchableProps
+}) {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const glyph = getGlyph({ icon, category, isDark: useTheme().isDark });
@@ -28,13 +36,17 @@ export default function Chip({ label, icon, category, count, isSelected, isFloat
       style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}
       {...touchableProps}
     >
-      {glyph.name && <Icon name={glyph.name} size={18} color={isSelected ? 'onPrimary' : glyph.color} />}
+      {glyph.name && (
+        <Icon name={glyph.name} size={18} color={isSelected ? 'onPrimary' : glyph.color} />
+      )}
       <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'} style={styles.label}>
         {label}
       </Text>
       {count > 0 && (
         <View style={styles.count}>
-          <Text variant="tag" color="onPrimary">{formatNumber(count)}</Text>
+          <Text variant="tag" color="onPrimary">
+            {formatNumber(count)}
+          </Text>
         </View>
       )}
     </Touchable>
@@ -55,8 +67,19 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
-  floating: { backgroundColor: colors.mapControl, borderColor: colors.mapControlBorder, boxShadow: FLOATING_SHADOW },
+  floating: {
+    backgroundColor: colors.mapControl,
+    borderColor: colors.mapControlBorder,
+    boxShadow: FLOATING_SHADOW,
+  },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
-  count: { minWidth: 18, alignItems: 'center', paddingHorizontal: 5, paddingVertical: 1, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+  count: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -9,8 +9,14 @@ export default function EmptyState({ icon, categories, tone, title, message, chi
     <View style={styles.container}>
       <Illustration icon={icon} categories={categories} tone={tone} />
       <View style={styles.texts}>
-        <Text role="heading" variant="sheetTitle" isCentered>{title}</Text>
-        {message && <Text color="textMuted" isCentered>{message}</Text>}
+        <Text role="heading" variant="sheetTitle" isCentered>
+          {title}
+        </Text>
+        {message && (
+          <Text color="textMuted" isCentered>
+            {message}
+          </Text>
+        )}
       </View>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
@@ -18,7 +24,14 @@ export default function EmptyState({ icon, categories, tone, title, message, chi
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, padding: SPACING.lg, paddingBottom: 56 },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    padding: SPACING.lg,
+    paddingBottom: 56,
+  },
   texts: { maxWidth: 320, gap: SPACING.sm },
   actions: { minWidth: 160, maxWidth: '100%', gap: SPACING.sm },
 });

@@ -6,7 +6,12 @@ import EmptyState from './EmptyState.js';
 function CrashNotice({ onRestart }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="construct" tone="warning" title={t('crash.title')} message={t('crash.message')}>
+    <EmptyState
+      icon="construct"
+      tone="warning"
+      title={t('crash.title')}
+      message={t('crash.message')}
+    >
       <Button label={t('crash.restart')} onPress={onRestart} />
     </EmptyState>
   );

@@ -7,7 +7,12 @@ import EmptyState from './EmptyState.js';
 export default function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={isNetworkError(error) ? 'cloud-offline' : 'alert-circle'} tone="warning" title={t('errorState.title')} message={getErrorMessage(t, error)}>
+    <EmptyState
+      icon={isNetworkError(error) ? 'cloud-offline' : 'alert-circle'}
+      tone="warning"
+      title={t('errorState.title')}
+      message={getErrorMessage(t, error)}
+    >
       <Button label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );

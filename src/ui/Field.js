@@ -8,10 +8,27 @@ export default function Field({ label, isOptional, error, warning, hint, style, 
   const problem = error ?? warning;
   return (
     <View style={[styles.field, style]}>
-      {label && <Text variant="secondaryStrong" color="textMuted">{isOptional ? t('common.optional', { label }) : label}</Text>}
+      {label && (
+        <Text variant="secondaryStrong" color="textMuted">
+          {isOptional ? t('common.optional', { label }) : label}
+        </Text>
+      )}
       {children}
-      {problem && <Text role="alert" aria-live="polite" variant="secondary" color={error ? 'danger' : 'warning'}>{problem}</Text>}
-      {hint && !problem && <Text variant="secondary" color="textMuted">{hint}</Text>}
+      {problem && (
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="secondary"
+          color={error ? 'danger' : 'warning'}
+        >
+          {problem}
+        </Text>
+      )}
+      {hint && !problem && (
+        <Text variant="secondary" color="textMuted">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

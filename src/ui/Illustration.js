@@ -19,13 +19,26 @@ export default function Illustration({ icon, categories = [], tone = 'primary' }
     <View aria-hidden style={[styles.circle, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={64} color={tone === 'primary' ? 'link' : foreground} />
       {categories.map((category, index) => (
-        <CategoryDisc key={category} category={category} hasRing size={DISC_LAYOUTS[index].size} style={[styles.disc, DISC_LAYOUTS[index].style]} />
+        <CategoryDisc
+          key={category}
+          category={category}
+          hasRing
+          size={DISC_LAYOUTS[index].size}
+          style={[styles.disc, DISC_LAYOUTS[index].style]}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: { width: SIZE, height: SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  circle: {
+    width: SIZE,
+    height: SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   disc: { position: 'absolute' },
 });

@@ -6,9 +6,17 @@ import { SPACING } from './theme/tokens.js';
 export default function Section({ title, hint, children }) {
   return (
     <View style={styles.section}>
-      {title && <Text role="heading" variant="secondaryStrong" color="textMuted">{title}</Text>}
+      {title && (
+        <Text role="heading" variant="secondaryStrong" color="textMuted">
+          {title}
+        </Text>
+      )}
       {children}
-      {hint && <Text variant="secondary" color="textMuted">{hint}</Text>}
+      {hint && (
+        <Text variant="secondary" color="textMuted">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -23,7 +23,9 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'text'} isCentered>{option.label}</Text>
+            <Text variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'text'} isCentered>
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -32,7 +34,19 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', padding: TRACK_PADDING, borderRadius: RADIUS.card, backgroundColor: colors.neutralContainer },
-  segment: { flexGrow: 1, minHeight: 38, justifyContent: 'center', paddingHorizontal: SPACING.md, borderRadius: RADIUS.card - TRACK_PADDING },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.neutralContainer,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: 38,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.card - TRACK_PADDING,
+  },
   selectedSegment: { backgroundColor: colors.primary },
 }));

@@ -17,10 +17,16 @@ export default function SelectField({ value, placeholder, icon, onPress, ...fiel
         aria-label={fieldProps.label}
         aria-valuetext={value || placeholder}
         onPress={onPress}
-        style={[fieldStyles.frame, fieldProps.error && fieldStyles.invalid, !onPress && fieldStyles.readOnly]}
+        style={[
+          fieldStyles.frame,
+          fieldProps.error && fieldStyles.invalid,
+          !onPress && fieldStyles.readOnly,
+        ]}
       >
         {icon && <Icon name={icon} color="textMuted" />}
-        <Text color={value ? 'text' : 'textMuted'} style={styles.value}>{value || placeholder}</Text>
+        <Text color={value ? 'text' : 'textMuted'} style={styles.value}>
+          {value || placeholder}
+        </Text>
         {onPress && <Icon name="chevron-down" size={16} color="textMuted" />}
       </Container>
     </Field>

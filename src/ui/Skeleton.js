@@ -7,7 +7,11 @@ import { RADIUS, SPACING } from './theme/tokens.js';
 export default function Skeleton({ rowCount = 3, thumbnailSize }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const thumbnailStyle = thumbnailSize && { width: thumbnailSize, height: thumbnailSize, borderRadius: RADIUS.field };
+  const thumbnailStyle = thumbnailSize && {
+    width: thumbnailSize,
+    height: thumbnailSize,
+    borderRadius: RADIUS.field,
+  };
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rowCount }, (_, index) => (

@@ -37,10 +37,14 @@ export default function SnackbarHost() {
   if (!snackbar) return null;
   return (
     <View style={[styles.snackbar, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Text color="onSnackbar" style={styles.message}>{snackbar.message}</Text>
+      <Text color="onSnackbar" style={styles.message}>
+        {snackbar.message}
+      </Text>
       {snackbar.onUndo && (
         <Touchable onPress={handleUndo} style={styles.action}>
-          <Text variant="bodyStrong" color="snackbarAction">{t('common.undo')}</Text>
+          <Text variant="bodyStrong" color="snackbarAction">
+            {t('common.undo')}
+          </Text>
         </Touchable>
       )}
     </View>
@@ -48,7 +52,23 @@ export default function SnackbarHost() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  snackbar: { position: 'absolute', start: SPACING.lg, end: SPACING.lg, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.snackbar, boxShadow: FLOATING_SHADOW },
+  snackbar: {
+    position: 'absolute',
+    start: SPACING.lg,
+    end: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.snackbar,
+    boxShadow: FLOATING_SHADOW,
+  },
   message: { flex: 1, paddingVertical: 14 },
-  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

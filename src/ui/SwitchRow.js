@@ -14,7 +14,11 @@ export default function SwitchRow({ isOn, onChange, ...rowProps }) {
       onPress={() => onChange(!isOn)}
       trailing={
         <View aria-hidden style={styles.indicator}>
-          <Switch value={isOn} trackColor={{ false: colors.fieldBorder, true: colors.primary }} thumbColor={colors.onPrimary} />
+          <Switch
+            value={isOn}
+            trackColor={{ false: colors.fieldBorder, true: colors.primary }}
+            thumbColor={colors.onPrimary}
+          />
         </View>
       }
       {...rowProps}

@@ -11,12 +11,22 @@ export default function Tag({ label, icon, tone = 'neutral' }) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="tag" color={foreground} style={styles.label}>{label}</Text>
+      <Text variant="tag" color={foreground} style={styles.label}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADIUS.card },
+  tag: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.card,
+  },
   label: { flexShrink: 1 },
 });

@@ -7,7 +7,18 @@ import { SPACING, TYPOGRAPHY } from './theme/tokens.js';
 import { useFieldStyles } from './useFieldStyles.js';
 
 /** A labelled TextInput. Props that Field does not take, `ref` included, go to the input. */
-export default function TextField({ label, isOptional, error, warning, hint, icon, trailing, style, onBlur, ...inputProps }) {
+export default function TextField({
+  label,
+  isOptional,
+  error,
+  warning,
+  hint,
+  icon,
+  trailing,
+  style,
+  onBlur,
+  ...inputProps
+}) {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const { colors, isDark } = useTheme();
@@ -20,7 +31,14 @@ export default function TextField({ label, isOptional, error, warning, hint, ico
 
   return (
     <Field {...{ label, isOptional, error, warning, hint, style }}>
-      <View style={[fieldStyles.frame, isFocused && fieldStyles.focused, error && fieldStyles.invalid, inputProps.readOnly && fieldStyles.readOnly]}>
+      <View
+        style={[
+          fieldStyles.frame,
+          isFocused && fieldStyles.focused,
+          error && fieldStyles.invalid,
+          inputProps.readOnly && fieldStyles.readOnly,
+        ]}
+      >
         {icon && <Icon name={icon} color="textMuted" />}
         <TextInput
           aria-label={label}
@@ -39,6 +57,14 @@ export default function TextField({ label, isOptional, error, warning, hint, ico
 }
 
 const useStyles = createStyles(({ colors, isRtl }) => ({
-  input: { flex: 1, minWidth: 0, paddingVertical: SPACING.md, paddingHorizontal: 0, fontSize: TYPOGRAPHY.rowTitle.fontSize, color: colors.text, textAlign: isRtl ? 'right' : 'left' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: 0,
+    fontSize: TYPOGRAPHY.rowTitle.fontSize,
+    color: colors.text,
+    textAlign: isRtl ? 'right' : 'left',
+  },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 }));

@@ -2,7 +2,12 @@ import { Pressable } from 'react-native';
 import { DISABLED_STYLE, PRESSED_STYLE } from './theme/tokens.js';
 
 /** A Pressable with the button role and the app's pressed and disabled looks. */
-export default function Touchable({ role = 'button', isDisabled = false, style, ...pressableProps }) {
+export default function Touchable({
+  role = 'button',
+  isDisabled = false,
+  style,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role={role}

@@ -9,5 +9,8 @@ import { useServices } from '../core/ServicesContext.js';
 export function useConfirmation() {
   const { t } = useTranslation();
   const { dialogs } = useServices().adapters;
-  return useCallback((dialog) => dialogs.requestConfirmation({ cancelLabel: t('common.cancel'), ...dialog }), [dialogs, t]);
+  return useCallback(
+    (dialog) => dialogs.requestConfirmation({ cancelLabel: t('common.cancel'), ...dialog }),
+    [dialogs, t],
+  );
 }

@@ -28,5 +28,7 @@ test('the session survives a restart without a connection', async () => {
 
   const restartedApp = await app.restartApp({ network: 'offline' });
 
-  await waitFor(() => expect(restartedApp.adapters.backend.auth.currentUser?.uid).toBe(account.uid));
+  await waitFor(() =>
+    expect(restartedApp.adapters.backend.auth.currentUser?.uid).toBe(account.uid),
+  );
 });

@@ -28,8 +28,15 @@ export function createUserActions(view) {
       await act(async () => fireEvent.changeText(input, text));
     },
     pressAndroidBack: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
-    panMap: (camera) => act(async () => getTopmostMap().props.onRegionChangeComplete(toRegion(camera), { isGesture: true })),
+    panMap: (camera) =>
+      act(async () =>
+        getTopmostMap().props.onRegionChangeComplete(toRegion(camera), { isGesture: true }),
+      ),
     longPressMap: ({ lat, lon }) =>
-      act(async () => getTopmostMap().props.onLongPress({ nativeEvent: { coordinate: { latitude: lat, longitude: lon } } })),
+      act(async () =>
+        getTopmostMap().props.onLongPress({
+          nativeEvent: { coordinate: { latitude: lat, longitude: lon } },
+        }),
+      ),
   };
 }

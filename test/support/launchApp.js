@@ -25,10 +25,23 @@ simulateNativeMap();
  * @param {'online'|'offline'|'unreachable'|'stalled'} [options.network] Only 'offline' is reported
  *   to the app as a lost connection.
  */
-export async function launchApp({ account, network = 'online', storage = createMemoryStorage(), appName = randomUUID(), ...deviceState } = {}) {
+export async function launchApp({
+  account,
+  network = 'online',
+  storage = createMemoryStorage(),
+  appName = randomUUID(),
+  ...deviceState
+} = {}) {
   const getProxyMode = (mode) => (mode === 'offline' ? 'unreachable' : mode);
-  const proxy = await startNetworkProxy(getEmulatorPorts(), account ? 'online' : getProxyMode(network));
-  const backend = openClient({ ports: proxy.ports, authPersistence: createStoragePersistence(storage), appName });
+  const proxy = await startNetworkProxy(
+    getEmulatorPorts(),
+    account ? 'online' : getProxyMode(network),
+  );
+  const backend = openClient({
+    ports: proxy.ports,
+    authPersistence: createStoragePersistence(storage),
+    appName,
+  });
   const device = createSimulatedDevice({ publicBaseUrl: PUBLIC_BASE_URL, ...deviceState });
   let currentNetwork;
 
@@ -77,7 +90,16 @@ export async function launchApp({ account, network = 'online', storage = createM
     async restartApp(options) {
       await closeApp();
       const { timeMs, permission, position } = device.store.getState();
-      return launchApp({ ...deviceState, timeMs, permission, position, storage, appName, network: currentNetwork, ...options });
+      return launchApp({
+        ...deviceState,
+        timeMs,
+        permission,
+        position,
+        storage,
+        appName,
+        network: currentNetwork,
+        ...options,
+      });
     },
   };
 }

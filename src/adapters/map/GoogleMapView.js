@@ -11,19 +11,35 @@ function toNativeCamera({ zoom, ...point }) {
 }
 
 /** The map adapter's MapView. `src/ui/map/BaseMap.js` documents the props. */
-export default function GoogleMapView({ ref, initialCamera, insets, isInteractive, isDark, isAnimated, onCameraChange, onPress, onLongPress, ...viewProps }) {
+export default function GoogleMapView({
+  ref,
+  initialCamera,
+  insets,
+  isInteractive,
+  isDark,
+  isAnimated,
+  onCameraChange,
+  onPress,
+  onLongPress,
+  ...viewProps
+}) {
   const mapRef = useRef(null);
   const widthRef = useRef(useWindowDimensions().width);
   const [isReady, setIsReady] = useState(false);
   const [requestedMove, setRequestedMove] = useState(null);
 
-  useImperativeHandle(ref, () => ({ moveCamera: (camera) => setRequestedMove({ camera, isAnimated }) }), [isAnimated]);
+  useImperativeHandle(
+    ref,
+    () => ({ moveCamera: (camera) => setRequestedMove({ camera, isAnimated }) }),
+    [isAnimated],
+  );
 
   // The native map ignores a move before it is ready. An effect also lets new insets apply first.
   useEffect(() => {
     if (!isReady || !requestedMove) return;
     const camera = toNativeCamera(requestedMove.camera);
-    if (requestedMove.isAnimated) mapRef.current.animateCamera(camera, { duration: ANIMATION_DURATION_MS });
+    if (requestedMove.isAnimated)
+      mapRef.current.animateCamera(camera, { duration: ANIMATION_DURATION_MS });
     else mapRef.current.setCamera(camera);
   }, [isReady, requestedMove]);
 
@@ -51,7 +67,9 @@ export default function GoogleMapView({ ref, initialCamera, insets, isInteractiv
         widthRef.current = nativeEvent.layout.width;
       }}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={(region, { isGesture }) => onCameraChange?.(toCamera(region, widthRef.current), { isGesture: Boolean(isGesture) })}
+      onRegionChangeComplete={(region, { isGesture }) =>
+        onCameraChange?.(toCamera(region, widthRef.current), { isGesture: Boolean(isGesture) })
+      }
       onPress={handlePress}
       onLongPress={({ nativeEvent }) => onLongPress?.(toPoint(nativeEvent.coordinate))}
       {...viewProps}

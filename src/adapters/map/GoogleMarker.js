@@ -6,7 +6,16 @@ import { toCoordinate, toPoint } from './coordinates.js';
 const TRACKING_DURATION_MS = 300;
 
 /** The map adapter's Marker. `src/ui/map/MapMarker.js` documents the props. */
-export default function GoogleMarker({ point, width, height, appearanceKey = '', onPress, onDragEnd, children, ...markerProps }) {
+export default function GoogleMarker({
+  point,
+  width,
+  height,
+  appearanceKey = '',
+  onPress,
+  onDragEnd,
+  children,
+  ...markerProps
+}) {
   // A tracked marker is redrawn on every frame, so tracking lasts only until a new look has settled.
   const [drawnAppearanceKey, setDrawnAppearanceKey] = useState(null);
   useEffect(() => {
@@ -23,7 +32,10 @@ export default function GoogleMarker({ point, width, height, appearanceKey = '',
       onDragEnd={({ nativeEvent }) => onDragEnd(toPoint(nativeEvent.coordinate))}
       {...markerProps}
     >
-      <View collapsable={false} style={{ width, height, alignItems: 'center', justifyContent: 'center' }}>
+      <View
+        collapsable={false}
+        style={{ width, height, alignItems: 'center', justifyContent: 'center' }}
+      >
         {children}
       </View>
     </Marker>

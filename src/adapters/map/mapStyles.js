@@ -2,11 +2,23 @@
 // the pins.
 
 export const LIGHT_MAP_COLORS = {
-  land: '#F1F1EC', park: '#D3E8CF', water: '#B9D9F0', road: '#FFFFFF', majorRoad: '#FFFFFF', roadOutline: '#E2E2DC', label: '#6B7280',
+  land: '#F1F1EC',
+  park: '#D3E8CF',
+  water: '#B9D9F0',
+  road: '#FFFFFF',
+  majorRoad: '#FFFFFF',
+  roadOutline: '#E2E2DC',
+  label: '#6B7280',
 };
 
 export const DARK_MAP_COLORS = {
-  land: '#1B1D23', park: '#17291F', water: '#12283B', road: '#2D3039', majorRoad: '#3D414D', roadOutline: '#1B1D23', label: '#8D919C',
+  land: '#1B1D23',
+  park: '#17291F',
+  water: '#12283B',
+  road: '#2D3039',
+  majorRoad: '#3D414D',
+  roadOutline: '#1B1D23',
+  label: '#8D919C',
 };
 
 function createMapStyle(colors) {
@@ -19,9 +31,21 @@ function createMapStyle(colors) {
     { featureType: 'poi.park', elementType: 'geometry', stylers: [{ color: colors.park }] },
     { featureType: 'water', elementType: 'geometry', stylers: [{ color: colors.water }] },
     { featureType: 'road', elementType: 'geometry.fill', stylers: [{ color: colors.road }] },
-    { featureType: 'road', elementType: 'geometry.stroke', stylers: [{ color: colors.roadOutline }] },
-    { featureType: 'road.highway', elementType: 'geometry.fill', stylers: [{ color: colors.majorRoad }] },
-    { featureType: 'administrative', elementType: 'geometry.stroke', stylers: [{ color: colors.label }] },
+    {
+      featureType: 'road',
+      elementType: 'geometry.stroke',
+      stylers: [{ color: colors.roadOutline }],
+    },
+    {
+      featureType: 'road.highway',
+      elementType: 'geometry.fill',
+      stylers: [{ color: colors.majorRoad }],
+    },
+    {
+      featureType: 'administrative',
+      elementType: 'geometry.stroke',
+      stylers: [{ color: colors.label }],
+    },
   ];
 }
 

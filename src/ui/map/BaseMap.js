@@ -16,5 +16,11 @@ export default function BaseMap({ insets = NO_INSETS, isInteractive = true, styl
   const { MapView } = useServices().adapters.map;
   const { isDark } = useTheme();
   const isAnimated = !useReducedMotion();
-  return <MapView {...{ insets, isInteractive, isDark, isAnimated }} style={style ?? StyleSheet.absoluteFill} {...mapProps} />;
+  return (
+    <MapView
+      {...{ insets, isInteractive, isDark, isAnimated }}
+      style={style ?? StyleSheet.absoluteFill}
+      {...mapProps}
+    />
+  );
 }

@@ -11,8 +11,15 @@ export default function OsmAttribution({ style }) {
   const { t } = useTranslation();
   const { linking } = useServices().adapters;
   return (
-    <Touchable role="link" hitSlop={HIT_SLOP} onPress={() => linking.openUrl(COPYRIGHT_URL)} style={style}>
-      <Text variant="tag" color="textMuted" maxFontSizeMultiplier={1.2}>{t('common.osmAttribution')}</Text>
+    <Touchable
+      role="link"
+      hitSlop={HIT_SLOP}
+      onPress={() => linking.openUrl(COPYRIGHT_URL)}
+      style={style}
+    >
+      <Text variant="tag" color="textMuted" maxFontSizeMultiplier={1.2}>
+        {t('common.osmAttribution')}
+      </Text>
     </Touchable>
   );
 }

@@ -26,9 +26,14 @@ const TEXT_COLOR_PAIRS = [
   { foreground: 'textMuted', background: 'mapControl' },
 ];
 
-describe.each([['light', LIGHT_COLORS], ['dark', DARK_COLORS]])('%s theme', (_name, colors) => {
+describe.each([
+  ['light', LIGHT_COLORS],
+  ['dark', DARK_COLORS],
+])('%s theme', (_name, colors) => {
   test.each(TEXT_COLOR_PAIRS)('$foreground on $background has a contrast of 4.5', (pair) => {
-    expect(getContrastRatio(colors[pair.foreground], colors[pair.background])).toBeGreaterThanOrEqual(4.5);
+    expect(
+      getContrastRatio(colors[pair.foreground], colors[pair.background]),
+    ).toBeGreaterThanOrEqual(4.5);
   });
 });
 

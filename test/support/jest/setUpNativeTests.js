@@ -2,8 +2,14 @@ import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({
+  __esModule: true,
+  default: {},
+}));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./SimulatedModal.js'));
 
 setUpTests();
@@ -15,5 +21,6 @@ Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 // Answers from the emulators arrive at any time, so updates outside act() are normal here.
 const logError = console.error;
 console.error = (message, ...details) => {
-  if (!/not wrapped in act|not configured to support act/.test(String(message))) logError(message, ...details);
+  if (!/not wrapped in act|not configured to support act/.test(String(message)))
+    logError(message, ...details);
 };
