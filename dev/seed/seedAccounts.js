@@ -1,5 +1,5 @@
 import { getAdminAuth } from '../../functions/accounts/adminAuth.js';
-import { createProfile } from '../../functions/accounts/createProfile.js';
+import { ensureProfile } from '../../functions/accounts/ensureProfile.js';
 import { grantModeratorRole } from '../../functions/accounts/grantModerator.js';
 import { DEFAULT_SETTINGS } from '../../functions/domain/account.js';
 import { TEST_ACCOUNTS } from './accounts.js';
@@ -7,7 +7,7 @@ import { TEST_ACCOUNTS } from './accounts.js';
 export async function seedAccounts() {
   for (const account of Object.values(TEST_ACCOUNTS)) {
     await getAdminAuth().createUser({ ...account, emailVerified: true });
-    await createProfile(account.uid, { displayName: account.displayName, ...DEFAULT_SETTINGS });
+    await ensureProfile(account.uid, { displayName: account.displayName, ...DEFAULT_SETTINGS });
   }
   await grantModeratorRole(TEST_ACCOUNTS.moderator.email);
 }

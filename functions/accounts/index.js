@@ -1,8 +1,8 @@
 import { defineCallable } from '../common/defineCallable.js';
 
-export const createProfile = defineCallable({
+export const ensureProfile = defineCallable({
   access: 'signedIn',
-  importHandler: () => import('./createProfile.js'),
+  importHandler: () => import('./ensureProfile.js'),
 });
 
 export const grantModerator = defineCallable({
@@ -14,4 +14,11 @@ export const reportError = defineCallable({
   access: 'anyone',
   importHandler: () => import('./reportError.js'),
   maxRequestByteCount: 4000,
+});
+
+// Not the `account` level: a rerun finds the profile already removed.
+export const deleteAccount = defineCallable({
+  access: 'signedIn',
+  importHandler: () => import('./deleteAccount.js'),
+  timeoutSeconds: 540,
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LOCALES } from './locales.js';
 
 export const MAX_DISPLAY_NAME_LENGTH = 50;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -15,33 +16,22 @@ export const DEFAULT_SETTINGS = {
   diagnosticsOptIn: true,
 };
 
-// Each message is the translation key of the sentence that a form shows.
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(MAX_EMAIL_LENGTH, 'account.validation.emailInvalid')
-  .pipe(z.email('account.validation.emailInvalid'));
+export function pickSettings({ locale, units, theme, diagnosticsOptIn }) {
+  return { locale, units, theme, diagnosticsOptIn };
+}
 
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'account.validation.nameRequired')
-  .max(MAX_DISPLAY_NAME_LENGTH);
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
-export const currentPasswordSchema = z.string().min(1, 'account.validation.passwordRequired');
+export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
 
-export const newPasswordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, 'account.validation.passwordTooShort');
+export const currentPasswordSchema = z.string().min(1);
+
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH);
 
 /** The fields of `users/{uid}` that its owner may change. firestore.rules repeats these limits. */
 export const editableProfileSchema = z.strictObject({
   displayName: displayNameSchema,
-  locale: z
-    .string()
-    .regex(/^[a-z]{2}$/)
-    .nullable(),
+  locale: z.enum(LOCALES).nullable(),
   units: z.enum(UNITS).nullable(),
   theme: z.enum(THEMES),
   diagnosticsOptIn: z.boolean(),

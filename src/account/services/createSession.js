@@ -1,28 +1,46 @@
-import { getIdTokenResult, onIdTokenChanged } from 'firebase/auth';
+import { getIdToken, getIdTokenResult, onIdTokenChanged, reload, signOut } from 'firebase/auth';
 import isEqual from 'lodash.isequal';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { logUnlessOffline } from './accountErrors.js';
 import { readStoredValue, writeCachedValue } from './storedValue.js';
 
 const SESSION_KEY = 'session';
 
+function createSessionUser({ uid, email, displayName, emailVerified }) {
+  return {
+    uid,
+    email,
+    displayName: displayName ?? '',
+    isEmailVerified: emailVerified,
+    isModerator: false,
+  };
+}
+
 /**
- * Holds `sessionStore`: `{ status: 'loading'|'guest'|'signedIn', user }`, where `user` is
- * `{ uid, email, displayName, isEmailVerified, isModerator }` or null.
+ * Holds `sessionStore`: `{ status: 'loading'|'guest'|'signedIn', user, isRevoked }`. `user` is
+ * `{ uid, email, displayName, isEmailVerified, isModerator }` or null. `isRevoked` is true after
+ * Auth, not the traveler, ended the session.
  *
  * Firebase reloads a persisted user over the network before it reports it, which takes up to 60 s
  * when the server stalls. So the store starts from its own stored copy, and Auth then corrects it.
  */
-export function createSession({ backend: { auth }, storage }) {
-  const sessionStore = createStore(() => ({ status: 'loading', user: null }));
-  let isAuthenticating = false;
+export function createSession({ adapters, operationQueue }) {
+  const { backend, storage } = adapters;
+  const { auth } = backend;
+  const sessionStore = createStore(() => ({ status: 'loading', user: null, isRevoked: false }));
+  // Auth's events wait for a running sign-in or sign-out, so no intermediate state is published.
+  const runExclusively = pLimit(1);
 
   const getUser = () => sessionStore.getState().user;
 
-  async function setUser(user) {
-    const state = { status: user ? 'signedIn' : 'guest', user };
+  async function setUser(user, { isRevoked = false } = {}) {
+    const state = { status: user ? 'signedIn' : 'guest', user, isRevoked };
     if (isEqual(state, sessionStore.getState())) return;
+    const queueSwitch = operationQueue.setUser(user?.uid ?? null);
+    const cacheWrite = writeCachedValue(storage, SESSION_KEY, user);
     sessionStore.setState(state);
-    await writeCachedValue(storage, SESSION_KEY, user);
+    await Promise.all([queueSwitch, cacheWrite]);
   }
 
   /** Changes fields of the session's user, unless the session of `uid` has ended. */
@@ -31,46 +49,78 @@ export function createSession({ backend: { auth }, storage }) {
   }
 
   async function loadClaims(authUser) {
-    try {
-      const { claims } = await getIdTokenResult(authUser);
-      await updateUser(authUser.uid, {
-        isEmailVerified: claims.email_verified === true,
-        isModerator: claims.moderator === true,
-      });
-    } catch (error) {
-      // Offline, an expired token cannot be renewed, and the stored claims stay in effect.
-      if (error.code !== 'auth/network-request-failed') console.warn('cannot read claims', error);
-    }
+    const { claims } = await getIdTokenResult(authUser);
+    await updateUser(authUser.uid, {
+      isEmailVerified: claims.email_verified === true,
+      isModerator: claims.moderator === true,
+    });
   }
 
-  async function applyAuthUser(authUser) {
-    if (!authUser) return setUser(null);
-    if (authUser.uid !== getUser()?.uid) {
-      const { uid, email, displayName, emailVerified: isEmailVerified } = authUser;
-      await setUser({ uid, email, displayName, isEmailVerified, isModerator: false });
-    }
-    return loadClaims(authUser);
+  /** Fetches a new ID token, which carries a verification or a role granted since the last one. */
+  async function refreshClaims() {
+    await auth.authStateReady();
+    const authUser = auth.currentUser;
+    if (!authUser) return;
+    await reload(authUser);
+    await getIdToken(authUser, true);
+    await loadClaims(authUser);
   }
 
-  /** Runs `signIn`, and publishes the resulting Auth user only after all of its steps. */
-  async function authenticate(signIn) {
-    isAuthenticating = true;
-    try {
-      await signIn();
-    } finally {
-      isAuthenticating = false;
-      await applyAuthUser(auth.currentUser);
+  async function removeUserData(uid) {
+    await operationQueue.setUser(null);
+    const keys = await storage.getAllKeys();
+    await storage.multiRemove(keys.filter((key) => key.startsWith(`user:${uid}:`)));
+  }
+
+  /** Unsynced changes stay on the device, and sync when the same account signs in again. */
+  async function revokeSession(uid) {
+    const { userQueue, operations } = operationQueue.store.getState();
+    if (userQueue && operations.length === 0) await removeUserData(uid);
+    await setUser(null, { isRevoked: true });
+  }
+
+  async function applyAuthState() {
+    const authUser = auth.currentUser;
+    if (!authUser) {
+      if (getUser()) await revokeSession(getUser().uid);
+      return;
     }
+    if (authUser.uid !== getUser()?.uid) await setUser(createSessionUser(authUser));
+    // Offline, an expired token cannot be renewed, and the stored claims stay in effect.
+    loadClaims(authUser).catch(logUnlessOffline);
+  }
+
+  /** Publishes the signed-in Auth user. Call it inside `runExclusively`. */
+  function beginSession({ displayName }) {
+    return setUser({ ...createSessionUser(auth.currentUser), displayName });
+  }
+
+  /** Signs out and removes the account's data from the device. Call it inside `runExclusively`. */
+  async function endSession() {
+    await auth.authStateReady();
+    if (getUser()) await removeUserData(getUser().uid);
+    await signOut(auth);
+    await setUser(null);
+  }
+
+  async function restoreSession() {
+    const storedUser = await readStoredValue(storage, SESSION_KEY);
+    await setUser(storedUser ?? (auth.currentUser && createSessionUser(auth.currentUser)));
   }
 
   function start() {
-    readStoredValue(storage, SESSION_KEY).then((storedUser) => {
-      if (sessionStore.getState().status === 'loading') setUser(storedUser);
-    });
-    return onIdTokenChanged(auth, (authUser) => {
-      if (!isAuthenticating) applyAuthUser(authUser);
-    });
+    runExclusively(restoreSession);
+    return onIdTokenChanged(auth, () => runExclusively(applyAuthState));
   }
 
-  return { sessionStore, authenticate, updateUser, start };
+  return {
+    sessionStore,
+    getUser,
+    updateUser,
+    refreshClaims,
+    runExclusively,
+    beginSession,
+    endSession,
+    start,
+  };
 }

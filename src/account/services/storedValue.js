@@ -1,14 +1,10 @@
 const FORMAT_VERSION = 1;
 
-export function getUserKeyPrefix(uid) {
-  return `user:${uid}:`;
-}
-
 /** Returns the value at `key`, or null when it is absent, unreadable or of another format. */
 export async function readStoredValue(storage, key) {
   try {
-    const stored = JSON.parse(await storage.getItem(key));
-    return stored?.version === FORMAT_VERSION ? stored.value : null;
+    const { formatVersion, value } = JSON.parse(await storage.getItem(key)) ?? {};
+    return formatVersion === FORMAT_VERSION ? value : null;
   } catch (error) {
     console.warn(`cannot read storage key ${key}`, error);
     return null;
@@ -16,10 +12,10 @@ export async function readStoredValue(storage, key) {
 }
 
 export function writeStoredValue(storage, key, value) {
-  return storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }));
+  return storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
 }
 
-/** Writes a copy of data that Firebase holds, so a failure loses nothing and does not reject. */
+/** Writes a value that the app can run without, so a failure is logged and does not reject. */
 export async function writeCachedValue(storage, key, value) {
   try {
     await writeStoredValue(storage, key, value);

@@ -15,15 +15,18 @@ async function getLiveAuthUser(uid) {
 }
 
 /**
- * Creates `users/{uid}` unless it exists. Auth is read after the document: deletion sets the
- * `deleting` claim before it removes the document, so a concurrent call cannot recreate it.
+ * Creates `users/{uid}` unless it exists, and returns its `{ displayName }`. Auth is read after
+ * the document: deletion sets the `deleting` claim before it removes the document, so a concurrent
+ * call cannot recreate it.
  */
-export async function createProfile(uid, editableFields) {
+export function ensureProfile(uid, editableFields) {
   const database = getDatabase();
   const profileReference = database.doc(`users/${uid}`);
 
-  await database.runTransaction(async (transaction) => {
-    if ((await transaction.get(profileReference)).exists) return;
+  return database.runTransaction(async (transaction) => {
+    const profile = await transaction.get(profileReference);
+    if (profile.exists) return { displayName: profile.get('displayName') };
+
     const authUser = await getLiveAuthUser(uid);
     transaction.create(profileReference, {
       ...editableFields,
@@ -31,11 +34,12 @@ export async function createProfile(uid, editableFields) {
       role: authUser.customClaims?.moderator ? 'moderator' : 'traveler',
       createdAt: Date.now(),
     });
+    return { displayName: editableFields.displayName };
   });
 }
 
 export const requestSchema = editableProfileSchema;
 
-export async function handleRequest(editableFields, caller) {
-  await createProfile(caller.uid, editableFields);
+export function handleRequest(editableFields, caller) {
+  return ensureProfile(caller.uid, editableFields);
 }

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { getDatabase } from '../common/admin.js';
+import { createRefusal } from '../common/errors.js';
+import { removeUserSharing } from '../sharing/removeUserSharing.js';
+import { anonymizeSuggestions } from '../suggestions/anonymizeSuggestions.js';
+import { deleteOwnedTrips } from '../trips/deleteTripData.js';
+import { addCustomClaims, findAuthUser, getAdminAuth } from './adminAuth.js';
+
+const MAX_SIGN_IN_AGE_SECONDS = 300;
+const PAGE_SIZE = 500;
+
+async function deleteFavourites(uid) {
+  const database = getDatabase();
+  const query = database.collection('favourites').where('userId', '==', uid);
+  for (;;) {
+    const page = await query.select().limit(PAGE_SIZE).get();
+    if (page.empty) return;
+    const batch = database.batch();
+    page.docs.forEach(({ ref }) => batch.delete(ref));
+    await batch.commit();
+  }
+}
+
+async function deleteAuthUser(uid) {
+  try {
+    await getAdminAuth().deleteUser(uid);
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error;
+  }
+}
+
+/**
+ * Deletes the account `uid` and its data. Every step is idempotent. The profile goes first, which
+ * blocks the user's writes; the Auth record goes last, so an interrupted run can be repeated.
+ */
+export async function deleteAccountData(uid) {
+  const authUser = await findAuthUser({ uid });
+  if (authUser) await addCustomClaims(authUser, { deleting: true });
+  await getDatabase().doc(`users/${uid}`).delete();
+
+  await deleteFavourites(uid);
+  await deleteOwnedTrips(uid);
+  await removeUserSharing({ uid, email: authUser?.email });
+  await anonymizeSuggestions(uid);
+  await deleteAuthUser(uid);
+}
+
+export const requestSchema = z.strictObject({});
+
+export async function handleRequest(_data, { uid, authTimeSeconds }) {
+  const signInAgeSeconds = Math.floor(Date.now() / 1000) - authTimeSeconds;
+  // Without a profile the deletion has already been authorised, and any session may complete it.
+  const hasProfile = (await getDatabase().doc(`users/${uid}`).get()).exists;
+  if (hasProfile && signInAgeSeconds > MAX_SIGN_IN_AGE_SECONDS) {
+    const message = `auth_time must be at most ${MAX_SIGN_IN_AGE_SECONDS} s old, got ${signInAgeSeconds} s`;
+    throw createRefusal('failed-precondition', 'sign-in-required', message);
+  }
+  await deleteAccountData(uid);
+}
