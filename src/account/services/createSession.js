@@ -37,7 +37,7 @@ export function createSession({ adapters, operationQueue }) {
   async function setUser(user, { isRevoked = false } = {}) {
     const state = { status: user ? 'signedIn' : 'guest', user, isRevoked };
     if (isEqual(state, sessionStore.getState())) return;
-    const queueSwitch = operationQueue.setUser(user?.uid ?? null);
+    const queueSwitch = user?.uid !== getUser()?.uid && operationQueue.setUser(user?.uid ?? null);
     const cacheWrite = writeCachedValue(storage, SESSION_KEY, user);
     sessionStore.setState(state);
     await Promise.all([queueSwitch, cacheWrite]);
@@ -68,8 +68,13 @@ export function createSession({ adapters, operationQueue }) {
 
   async function removeUserData(uid) {
     await operationQueue.setUser(null);
-    const keys = await storage.getAllKeys();
-    await storage.multiRemove(keys.filter((key) => key.startsWith(`user:${uid}:`)));
+    try {
+      const keys = await storage.getAllKeys();
+      await storage.multiRemove(keys.filter((key) => key.startsWith(`user:${uid}:`)));
+    } catch (error) {
+      // The sign-out goes ahead: no other account reads keys under this prefix.
+      console.warn(`cannot remove the storage keys of user ${uid}`, error);
+    }
   }
 
   /** Unsynced changes stay on the device, and sync when the same account signs in again. */
