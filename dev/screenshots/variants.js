@@ -1,0 +1,44 @@
+const SETTLE_DURATION_MS = 700;
+
+/** The looks in which a scene can be saved. */
+export const VARIANTS = {
+  light: {},
+  dark: { colorScheme: 'dark' },
+  de: { languageTag: 'de-DE' },
+  ja: { languageTag: 'ja-JP' },
+  ar: { languageTag: 'ar-EG', isRtl: true },
+  narrow: { viewport: { width: 320, height: 640 } },
+  // The scaling is not undone, so this variant comes last.
+  largeText: { fontScale: 1.8 },
+};
+
+function setLanguage({ languageTag, isRtl }) {
+  const { store, setIsActive } = window.simulatedDevice;
+  const [languageCode, regionCode] = languageTag.split('-');
+  if (store.getState().locale.languageTag === languageTag) return;
+  store.setState({ isRtl, locale: { ...store.getState().locale, languageTag, languageCode, regionCode } });
+  setIsActive(true);
+}
+
+// A browser has no font scale. Icons, markers and the tab bar keep their size, as on the phone.
+function scaleText(fontScale) {
+  const selector = '[dir="auto"]:not([style*="font-family"], [role="tab"] *, .leaflet-pane *), input, textarea';
+  for (const element of document.querySelectorAll(selector)) {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const scale = parseFloat(fontSize) >= 22 ? Math.min(fontScale, 1.4) : fontScale;
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+export async function applyVariant(page, { colorScheme = 'light', languageTag = 'en-GB', isRtl = false, viewport = { width: 390, height: 844 }, fontScale }) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await page.evaluate(setLanguage, { languageTag, isRtl });
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  if (fontScale) {
+    await page.evaluate(scaleText, fontScale);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+  }
+  await page.waitForFunction(() => !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'));
+}
