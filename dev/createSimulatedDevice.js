@@ -77,7 +77,9 @@ export function createSimulatedDevice(initialState) {
 
   const adapters = {
     appearance: {
-      get isRtl() { return getState().isRtl; },
+      get isRtl() {
+        return getState().isRtl;
+      },
       applyTheme() {},
       reloadWithDirection: (isRtl) => recordValue('requestedDirections', isRtl ? 'rtl' : 'ltr'),
     },

@@ -23,11 +23,16 @@ const device = createSimulatedDevice({
   isRtl: readIsRtl(),
   ...scriptedDeviceState,
 });
-const backend = createBackend({ firebaseConfig, emulators, authPersistence: browserLocalPersistence });
+const backend = createBackend({
+  firebaseConfig,
+  emulators,
+  authPersistence: browserLocalPersistence,
+});
 
 if (scriptedDeviceState) {
   window.simulatedDevice = device;
-  window.signIn = ({ email, password }) => signInWithEmailAndPassword(backend.auth, email, password);
+  window.signIn = ({ email, password }) =>
+    signInWithEmailAndPassword(backend.auth, email, password);
 } else {
   connectBrowser(device);
 }

@@ -33,9 +33,13 @@ async function writeSampleTown(directory) {
 
 /** Returns the median position of the imported toilets, which lies in a populated area. */
 async function findCentralPosition() {
-  const query = getDatabase().collection('places').where('category', '==', 'toilet').select('lat', 'lon');
+  const query = getDatabase()
+    .collection('places')
+    .where('category', '==', 'toilet')
+    .select('lat', 'lon');
   const points = (await query.get()).docs.map((place) => place.data());
-  const getMedian = (key) => points.map((point) => point[key]).sort((a, b) => a - b)[points.length >> 1];
+  const getMedian = (key) =>
+    points.map((point) => point[key]).sort((a, b) => a - b)[points.length >> 1];
   return points.length > 0 ? { lat: getMedian('lat'), lon: getMedian('lon') } : SAMPLE_TOWN_CENTER;
 }
 
@@ -54,7 +58,11 @@ export async function startPreview({ osmPath, preferredPreviewPort, ...backendOp
   console.log(`Imported ${placeCount} places`);
   for (const seedData of [seedAccounts, seedTrips, seedSharing, seedSuggestions]) await seedData();
 
-  const baseMapUrl = await startBaseMapServer({ osmPath: filePath, temporaryDirectory, addCleanup });
+  const baseMapUrl = await startBaseMapServer({
+    osmPath: filePath,
+    temporaryDirectory,
+    addCleanup,
+  });
   const position = osmPath ? await findCentralPosition() : SAMPLE_TOWN_CENTER;
   const previewPort = await startMetro({
     projectDirectory: path.join(PROJECT_ROOT, 'dev'),

@@ -24,15 +24,21 @@ const OPTIONS = {
 };
 
 async function loadScenes({ only, scene: namePattern }) {
-  const fileNames = only?.split(',').map((name) => `${name}.js`) ?? (await readdir(SCENE_DIRECTORY_URL));
-  const modules = await Promise.all(fileNames.map((name) => import(new URL(name, SCENE_DIRECTORY_URL))));
-  return modules.flatMap((module) => module.SCENES).filter(({ name }) => new RegExp(namePattern).test(name));
+  const fileNames =
+    only?.split(',').map((name) => `${name}.js`) ?? (await readdir(SCENE_DIRECTORY_URL));
+  const modules = await Promise.all(
+    fileNames.map((name) => import(new URL(name, SCENE_DIRECTORY_URL))),
+  );
+  return modules
+    .flatMap((module) => module.SCENES)
+    .filter(({ name }) => new RegExp(namePattern).test(name));
 }
 
 /** Resolves with true when the scene was captured; a failure leaves a screenshot in failed/. */
 async function captureScene(preview, scene, variantNames) {
   const { page } = preview;
-  const saveScreenshot = (directory) => page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directory, `${scene.name}.png`) });
+  const saveScreenshot = (directory) =>
+    page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directory, `${scene.name}.png`) });
   try {
     await scene.prepare(preview);
     for (const variantName of variantNames) {
@@ -52,7 +58,9 @@ async function captureScene(preview, scene, variantNames) {
 
 await runCommand(async (addCleanup) => {
   const { values } = parseArgs({ options: OPTIONS });
-  const variantNames = Object.keys(VARIANTS).filter((name) => values.variants === 'all' || values.variants.split(',').includes(name));
+  const variantNames = Object.keys(VARIANTS).filter(
+    (name) => values.variants === 'all' || values.variants.split(',').includes(name),
+  );
   const browser = await launchChromium();
   addCleanup(() => browser.close());
 

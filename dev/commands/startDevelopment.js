@@ -22,9 +22,11 @@ function findLanAddress() {
 
 function printSummary(addresses) {
   console.log('\nWayside is running. Ctrl-C stops it.\n');
-  for (const [name, address] of Object.entries(addresses)) console.log(`  ${name.padEnd(22)}${address}`);
+  for (const [name, address] of Object.entries(addresses))
+    console.log(`  ${name.padEnd(22)}${address}`);
   console.log('\nTest logins');
-  for (const { email, password } of Object.values(TEST_ACCOUNTS)) console.log(`  ${email.padEnd(26)}${password}`);
+  for (const { email, password } of Object.values(TEST_ACCOUNTS))
+    console.log(`  ${email.padEnd(26)}${password}`);
 }
 
 await runCommand(async (addCleanup) => {

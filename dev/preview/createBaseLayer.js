@@ -7,7 +7,9 @@ function createPath(features, layerName) {
   const path = new Path2D();
   for (const feature of features.filter(({ tags }) => tags.layer === layerName)) {
     for (const ring of feature.geometry) {
-      const vertices = ring.map((vertex) => vertex.map((value) => (value * TILE_SIZE) / TILE_EXTENT));
+      const vertices = ring.map((vertex) =>
+        vertex.map((value) => (value * TILE_SIZE) / TILE_EXTENT),
+      );
       path.moveTo(...vertices[0]);
       vertices.forEach((vertex) => path.lineTo(...vertex));
     }
@@ -16,7 +18,13 @@ function createPath(features, layerName) {
 }
 
 function drawLabels(context, features, colors) {
-  Object.assign(context, { font: '500 12px Inter, sans-serif', textAlign: 'center', lineWidth: 3, strokeStyle: colors.land, fillStyle: colors.label });
+  Object.assign(context, {
+    font: '500 12px Inter, sans-serif',
+    textAlign: 'center',
+    lineWidth: 3,
+    strokeStyle: colors.land,
+    fillStyle: colors.label,
+  });
   for (const { tags, geometry } of features.filter((feature) => feature.tags.name)) {
     const [x, y] = geometry[0].map((value) => (value * TILE_SIZE) / TILE_EXTENT);
     context.strokeText(tags.name, x, y - 18);

@@ -1,6 +1,14 @@
 import * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { createContext, useContext, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
 import { normalizeLongitude } from '../../functions/domain/geometry.js';
@@ -8,7 +16,15 @@ import { DARK_MAP_COLORS, LIGHT_MAP_COLORS } from '../../src/adapters/map/mapSty
 import { createBaseLayer } from './createBaseLayer.js';
 
 const MapContext = createContext(null);
-const MAP_OPTIONS = { zoomControl: false, attributionControl: false, zoomSnap: 0, fadeAnimation: false, minZoom: 2, maxZoom: 20, worldCopyJump: true };
+const MAP_OPTIONS = {
+  zoomControl: false,
+  attributionControl: false,
+  zoomSnap: 0,
+  fadeAnimation: false,
+  minZoom: 2,
+  maxZoom: 20,
+  worldCopyJump: true,
+};
 
 function toPoint({ lat, lng }) {
   return { lat, lon: normalizeLongitude(lng) };
@@ -19,7 +35,19 @@ function shiftDown(map, latLng, zoom, offset) {
   return map.unproject(map.project(latLng, zoom).add([0, offset]), zoom);
 }
 
-function LeafletMapView({ ref, initialCamera, insets, isInteractive, isDark, onCameraChange, onPress, onLongPress, style, testID, children }) {
+function LeafletMapView({
+  ref,
+  initialCamera,
+  insets,
+  isInteractive,
+  isDark,
+  onCameraChange,
+  onPress,
+  onLongPress,
+  style,
+  testID,
+  children,
+}) {
   const containerRef = useRef(null);
   const isGestureRef = useRef(false);
   const [map, setMap] = useState(null);
@@ -27,11 +55,17 @@ function LeafletMapView({ ref, initialCamera, insets, isInteractive, isDark, onC
   const colors = isDark ? DARK_MAP_COLORS : LIGHT_MAP_COLORS;
   const centerOffset = (insets.bottom - insets.top) / 2;
 
-  useImperativeHandle(ref, () => ({ moveCamera: (camera) => setRequestedCamera({ ...camera }) }), []);
+  useImperativeHandle(
+    ref,
+    () => ({ moveCamera: (camera) => setRequestedCamera({ ...camera }) }),
+    [],
+  );
 
   const showCamera = useEffectEvent((leafletMap, { lat, lon, zoom = leafletMap.getZoom() }) => {
     isGestureRef.current = false;
-    leafletMap.setView(shiftDown(leafletMap, [lat, lon], zoom, centerOffset), zoom, { animate: false });
+    leafletMap.setView(shiftDown(leafletMap, [lat, lon], zoom, centerOffset), zoom, {
+      animate: false,
+    });
   });
   const handleEvent = useEffectEvent(({ type, target, latlng }) => {
     if (type === 'click') onPress?.(toPoint(latlng));
@@ -44,11 +78,18 @@ function LeafletMapView({ ref, initialCamera, insets, isInteractive, isDark, onC
 
   useEffect(() => {
     const container = containerRef.current;
-    const leafletMap = Leaflet.map(container, { ...MAP_OPTIONS, dragging: isInteractive, scrollWheelZoom: isInteractive, trackResize: false });
+    const leafletMap = Leaflet.map(container, {
+      ...MAP_OPTIONS,
+      dragging: isInteractive,
+      scrollWheelZoom: isInteractive,
+      trackResize: false,
+    });
     leafletMap.on('click contextmenu moveend', (event) => handleEvent(event));
     leafletMap.on('dragstart', () => (isGestureRef.current = true));
     // A hidden screen has no size, and must not move the camera.
-    const observer = new ResizeObserver(() => container.clientWidth > 0 && leafletMap.invalidateSize());
+    const observer = new ResizeObserver(
+      () => container.clientWidth > 0 && leafletMap.invalidateSize(),
+    );
     observer.observe(container);
     setMap(leafletMap);
     return () => {
@@ -68,27 +109,58 @@ function LeafletMapView({ ref, initialCamera, insets, isInteractive, isDark, onC
 
   return (
     <View style={style} testID={testID}>
-      <div ref={containerRef} dir="ltr" style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.land }} />
+      <div
+        ref={containerRef}
+        dir="ltr"
+        style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.land }}
+      />
       {map && <MapContext value={map}>{children}</MapContext>}
     </View>
   );
 }
 
-function LeafletMarker({ point, width, height, anchor, zIndex = 0, onPress, onDragEnd, accessibilityLabel, testID, children }) {
+function LeafletMarker({
+  point,
+  width,
+  height,
+  anchor,
+  zIndex = 0,
+  onPress,
+  onDragEnd,
+  accessibilityLabel,
+  testID,
+  children,
+}) {
   const map = useContext(MapContext);
   const [element] = useState(() => document.createElement('div'));
   const isDraggable = Boolean(onDragEnd);
-  const handleEvent = useEffectEvent(({ type, target }) => (type === 'click' ? onPress?.() : onDragEnd(toPoint(target.getLatLng()))));
+  const handleEvent = useEffectEvent(({ type, target }) =>
+    type === 'click' ? onPress?.() : onDragEnd(toPoint(target.getLatLng())),
+  );
 
   useEffect(() => {
-    const icon = Leaflet.divIcon({ html: element, className: '', iconSize: [width, height], iconAnchor: [width * anchor.x, height * anchor.y] });
-    const marker = Leaflet.marker([point.lat, point.lon], { icon, keyboard: false, draggable: isDraggable, zIndexOffset: zIndex * 1000 });
+    const icon = Leaflet.divIcon({
+      html: element,
+      className: '',
+      iconSize: [width, height],
+      iconAnchor: [width * anchor.x, height * anchor.y],
+    });
+    const marker = Leaflet.marker([point.lat, point.lon], {
+      icon,
+      keyboard: false,
+      draggable: isDraggable,
+      zIndexOffset: zIndex * 1000,
+    });
     marker.on('click dragend', (event) => handleEvent(event)).addTo(map);
     return () => marker.remove();
   }, [map, element, point.lat, point.lon, width, height, anchor.x, anchor.y, zIndex, isDraggable]);
 
   return createPortal(
-    <View aria-label={accessibilityLabel} testID={testID} style={{ width, height, alignItems: 'center', justifyContent: 'center' }}>
+    <View
+      aria-label={accessibilityLabel}
+      testID={testID}
+      style={{ width, height, alignItems: 'center', justifyContent: 'center' }}
+    >
       {children}
     </View>,
     element,
@@ -99,11 +171,20 @@ function LeafletPolyline({ points, color }) {
   const map = useContext(MapContext);
   useEffect(() => {
     const latLngs = points.map(({ lat, lon }) => [lat, lon]);
-    const line = Leaflet.polyline(latLngs, { color, weight: 3, dashArray: '2 7', interactive: false }).addTo(map);
+    const line = Leaflet.polyline(latLngs, {
+      color,
+      weight: 3,
+      dashArray: '2 7',
+      interactive: false,
+    }).addTo(map);
     return () => line.remove();
   }, [map, points, color]);
   return null;
 }
 
 /** The preview's stand-in for the map adapter. A right click is a long press. */
-export const leafletMap = { MapView: LeafletMapView, Marker: LeafletMarker, Polyline: LeafletPolyline };
+export const leafletMap = {
+  MapView: LeafletMapView,
+  Marker: LeafletMarker,
+  Polyline: LeafletPolyline,
+};

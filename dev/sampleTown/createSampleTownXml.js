@@ -44,19 +44,40 @@ export function createSampleTownXml() {
   function addNode(node) {
     const { lat, lon } = toPoint(node);
     const id = nodeElements.length + 1;
-    nodeElements.push({ $id: id, $version: 1, $timestamp: EDIT_TIMESTAMP, $lat: lat.toFixed(7), $lon: lon.toFixed(7), tag: toTagElements(node.tags) });
+    nodeElements.push({
+      $id: id,
+      $version: 1,
+      $timestamp: EDIT_TIMESTAMP,
+      $lat: lat.toFixed(7),
+      $lon: lon.toFixed(7),
+      tag: toTagElements(node.tags),
+    });
     return id;
   }
 
-  const settlementNodes = SETTLEMENTS.map(({ name, kind, population, east, north }) => ({ east, north, tags: { place: kind, name, population } }));
+  const settlementNodes = SETTLEMENTS.map(({ name, kind, population, east, north }) => ({
+    east,
+    north,
+    tags: { place: kind, name, population },
+  }));
   [...LANDMARKS, ...settlementNodes, ...createPlaceNodes()].forEach(addNode);
 
   const wayElements = createWays().map(({ vertices, isClosed, tags }, index) => {
     const nodeIds = vertices.map(addNode);
     if (isClosed) nodeIds.push(nodeIds[0]);
-    return { $id: index + 1, $version: 1, nd: nodeIds.map((id) => ({ $ref: id })), tag: toTagElements(tags) };
+    return {
+      $id: index + 1,
+      $version: 1,
+      nd: nodeIds.map((id) => ({ $ref: id })),
+      tag: toTagElements(tags),
+    };
   });
 
-  const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: '$', suppressEmptyNode: true, format: true });
+  const builder = new XMLBuilder({
+    ignoreAttributes: false,
+    attributeNamePrefix: '$',
+    suppressEmptyNode: true,
+    format: true,
+  });
   return builder.build({ osm: { $version: '0.6', node: nodeElements, way: wayElements } });
 }

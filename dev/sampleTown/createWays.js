@@ -1,4 +1,11 @@
-import { LAKE, PARKS, RIVER_HALF_WIDTH, SETTLEMENTS, createRandom, getRiverEast } from './layout.js';
+import {
+  LAKE,
+  PARKS,
+  RIVER_HALF_WIDTH,
+  SETTLEMENTS,
+  createRandom,
+  getRiverEast,
+} from './layout.js';
 
 const BLOCK_SIZE = 125;
 const RIVER_LENGTH = 32_000;
@@ -18,7 +25,8 @@ function createOutline({ east, north, radius }) {
 
 function createRiver() {
   const northings = createRange(RIVER_LENGTH / 80).map((step) => step * 80 - RIVER_LENGTH / 2);
-  const createBank = (offset) => northings.map((north) => ({ east: getRiverEast(north) + offset, north }));
+  const createBank = (offset) =>
+    northings.map((north) => ({ east: getRiverEast(north) + offset, north }));
   const vertices = [...createBank(-RIVER_HALF_WIDTH), ...createBank(RIVER_HALF_WIDTH).reverse()];
   return { vertices, isClosed: true, tags: { natural: 'water', water: 'river' } };
 }
@@ -33,7 +41,10 @@ function getCrossing(settlement, column, row) {
 
 function isOpenLand({ east, north }) {
   const isInRiver = Math.abs(east - getRiverEast(north)) < RIVER_HALF_WIDTH + 55;
-  return isInRiver || PARKS.some((park) => Math.hypot(east - park.east, north - park.north) < park.radius);
+  return (
+    isInRiver ||
+    PARKS.some((park) => Math.hypot(east - park.east, north - park.north) < park.radius)
+  );
 }
 
 function createStreets(settlement, getRandom) {

@@ -8,9 +8,14 @@ function createActions(page) {
   const onlyVisible = { visible: true };
 
   function findControl(name) {
-    const [firstLocator, ...otherLocators] = CONTROL_ROLES.map((role) => page.getByRole(role, { name, exact: true }));
+    const [firstLocator, ...otherLocators] = CONTROL_ROLES.map((role) =>
+      page.getByRole(role, { name, exact: true }),
+    );
     // An open sheet comes after the screen below it.
-    return otherLocators.reduce((locator, other) => locator.or(other), firstLocator).filter(onlyVisible).last();
+    return otherLocators
+      .reduce((locator, other) => locator.or(other), firstLocator)
+      .filter(onlyVisible)
+      .last();
   }
 
   function findText(text) {
@@ -22,9 +27,12 @@ function createActions(page) {
     openTab: (name) => page.getByRole('tab', { name }).click(),
     pressText: (text) => findText(text).click(),
     waitForText: (text) => findText(text).waitFor(),
-    scrollToText: (text) => findText(text).evaluate((element) => element.scrollIntoView({ block: 'center' })),
-    typeText: (label, text) => page.getByLabel(label, { exact: true }).filter(onlyVisible).last().fill(text),
-    setDeviceState: (state) => page.evaluate((value) => window.simulatedDevice.store.setState(value), state),
+    scrollToText: (text) =>
+      findText(text).evaluate((element) => element.scrollIntoView({ block: 'center' })),
+    typeText: (label, text) =>
+      page.getByLabel(label, { exact: true }).filter(onlyVisible).last().fill(text),
+    setDeviceState: (state) =>
+      page.evaluate((value) => window.simulatedDevice.store.setState(value), state),
   };
 }
 
@@ -33,7 +41,12 @@ function createActions(page) {
  * the actions above, whose names are exact strings or patterns, and `setNetwork`.
  */
 export async function openPreview({ browser, previewUrl, ports, scene }) {
-  const context = await browser.newContext({ viewport: PHONE_SIZE, deviceScaleFactor: 2, reducedMotion: 'reduce', timezoneId: 'Europe/Berlin' });
+  const context = await browser.newContext({
+    viewport: PHONE_SIZE,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+    timezoneId: 'Europe/Berlin',
+  });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.stack}`));
@@ -47,12 +60,16 @@ export async function openPreview({ browser, previewUrl, ports, scene }) {
     const backendPorts = Object.values(ports).map(String);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     if (mode !== 'online') {
-      await page.route((url) => backendPorts.includes(url.port), (route) => mode !== 'stalled' && route.abort());
+      await page.route(
+        (url) => backendPorts.includes(url.port),
+        (route) => mode !== 'stalled' && route.abort(),
+      );
     }
     await actions.setDeviceState({ isConnected: mode !== 'offline' });
   }
 
   await page.goto(`${previewUrl}${scene.path ?? ''}`, { timeout: BUNDLE_TIMEOUT_MS });
-  if (scene.account) await page.evaluate((account) => window.signIn(account).then(() => {}), scene.account);
+  if (scene.account)
+    await page.evaluate((account) => window.signIn(account).then(() => {}), scene.account);
   return { page, ...actions, setNetwork };
 }

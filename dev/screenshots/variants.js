@@ -16,13 +16,17 @@ function setLanguage({ languageTag, isRtl }) {
   const { store, setIsActive } = window.simulatedDevice;
   const [languageCode, regionCode] = languageTag.split('-');
   if (store.getState().locale.languageTag === languageTag) return;
-  store.setState({ isRtl, locale: { ...store.getState().locale, languageTag, languageCode, regionCode } });
+  store.setState({
+    isRtl,
+    locale: { ...store.getState().locale, languageTag, languageCode, regionCode },
+  });
   setIsActive(true);
 }
 
 // A browser has no font scale. Icons, markers and the tab bar keep their size, as on the phone.
 function scaleText(fontScale) {
-  const selector = '[dir="auto"]:not([style*="font-family"], [role="tab"] *, .leaflet-pane *), input, textarea';
+  const selector =
+    '[dir="auto"]:not([style*="font-family"], [role="tab"] *, .leaflet-pane *), input, textarea';
   for (const element of document.querySelectorAll(selector)) {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scale = parseFloat(fontSize) >= 22 ? Math.min(fontScale, 1.4) : fontScale;
@@ -31,7 +35,16 @@ function scaleText(fontScale) {
   }
 }
 
-export async function applyVariant(page, { colorScheme = 'light', languageTag = 'en-GB', isRtl = false, viewport = { width: 390, height: 844 }, fontScale }) {
+export async function applyVariant(
+  page,
+  {
+    colorScheme = 'light',
+    languageTag = 'en-GB',
+    isRtl = false,
+    viewport = { width: 390, height: 844 },
+    fontScale,
+  },
+) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await page.evaluate(setLanguage, { languageTag, isRtl });
@@ -40,5 +53,7 @@ export async function applyVariant(page, { colorScheme = 'light', languageTag = 
     await page.evaluate(scaleText, fontScale);
     await page.waitForTimeout(SETTLE_DURATION_MS);
   }
-  await page.waitForFunction(() => !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'));
+  await page.waitForFunction(
+    () => !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'),
+  );
 }

@@ -1,0 +1,1 @@
+export const SCENES = [{ name: 'shell', prepare: (preview) => preview.openTab('Map') }];
