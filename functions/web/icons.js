@@ -4,7 +4,7 @@ import { html } from './html.js';
 const ICON_PATHS = {
   pin: 'M12 21s7-6.1 7-11a7 7 0 0 0-14 0c0 4.9 7 11 7 11zM9.5 10a2.5 2.5 0 1 0 5 0 2.5 2.5 0 1 0-5 0',
   download: 'M12 4v11m-4.5-4.5L12 15l4.5-4.5M5 20h14',
-  brokenLink: 'M9 17H7A5 5 0 0 1 7 7m8 0h2a5 5 0 0 1 4 8M8 12h4M3 3l18 18',
+  brokenLink: 'M8.5 8H6a4 4 0 0 0 0 8h1.5M16.5 8H18a4 4 0 0 1 0 8h-2.5M14 4l-4 16',
   mail: 'M5 5h14a2 2 0 0 1 2 2v10a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM4 7.5l8 6 8-6',
   warning: 'M3 12a9 9 0 1 0 18 0 9 9 0 1 0-18 0M12 7.5V13m0 3.4v.1',
 };

@@ -3,13 +3,16 @@ import { html } from './html.js';
 
 const BOX = { width: 360, height: 270, padding: 32 };
 const MARKER_RADIUS = 11;
+// Beyond this count the markers are spaced out, or they would hide the line.
+const DENSE_STOP_COUNT = 25;
 
 /** Returns the markers that do not cover an earlier one. The last stop ranks second. */
 function selectNumberedMarkers(markers) {
+  const minDistance = MARKER_RADIUS * (markers.length > DENSE_STOP_COUNT ? 5 : 2);
   const selectedMarkers = [];
   for (const marker of [markers[0], markers.at(-1), ...markers]) {
     const isClear = selectedMarkers.every(
-      ({ x, y }) => Math.hypot(x - marker.x, y - marker.y) >= 2 * MARKER_RADIUS,
+      ({ x, y }) => Math.hypot(x - marker.x, y - marker.y) >= minDistance,
     );
     if (isClear) selectedMarkers.push(marker);
   }

@@ -25,6 +25,7 @@ function renderStop({ stop, number, distanceToNextMeters }, trip, localizer) {
       <a href="${getMapUrl(stop)}" aria-label="${t('trip.mapOf', { name: stop.name })}"
         >${t('trip.map')}</a
       >
+      <small class="coordinates" dir="ltr">${stop.lat.toFixed(5)}, ${stop.lon.toFixed(5)}</small>
       ${stop.note && html`<p class="note" dir="auto">${stop.note}</p>`}
     </div>
     ${hasLeg && html`<span class="leg">${formatDistance(distanceToNextMeters)}</span>`}

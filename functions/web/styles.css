@@ -1,5 +1,4 @@
 :root {
-  color-scheme: light dark;
   --background: #f6f7f9;
   --card: #fff;
   --border: #e4e6eb;
@@ -13,6 +12,7 @@
 
 @media screen and (prefers-color-scheme: dark) {
   :root {
+    color-scheme: dark;
     --background: #101014;
     --card: #1a1c22;
     --border: #23262f;
@@ -51,6 +51,7 @@ h1 {
   font-weight: 800;
   line-height: 1.2;
   letter-spacing: -0.02em;
+  text-wrap: balance;
 }
 h2,
 h3 {
@@ -273,6 +274,10 @@ nav a {
   width: 100%;
   color: var(--muted);
 }
+.coordinates {
+  display: none;
+  color: var(--muted);
+}
 .leg {
   grid-column: 1 / -1;
   margin-block: 4px;
@@ -370,6 +375,9 @@ nav a {
   .actions,
   .stop a {
     display: none;
+  }
+  .coordinates {
+    display: inline;
   }
   .sketch {
     max-height: 7cm;
