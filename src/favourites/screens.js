@@ -1,1 +1,5 @@
-export const FAVOURITE_SCREENS = [];
+import FavouriteListScreen from './FavouriteListScreen.js';
+
+export const FAVOURITE_SCREENS = [
+  { name: 'Favourites', component: FavouriteListScreen, isTab: true },
+];

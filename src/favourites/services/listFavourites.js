@@ -1,3 +1,5 @@
+import { getDistanceMeters } from '../../../functions/domain/geometry.js';
+
 export const FAVOURITE_ENTITY = 'favourite';
 const MAX_SNAPSHOT_AGE_MS = 7 * 24 * 3_600_000;
 
@@ -36,4 +38,13 @@ export function listFavourites({ rows, operations, checks }) {
 
 export function isSnapshotStale({ checkedAt }, timeMs) {
   return timeMs - checkedAt > MAX_SNAPSHOT_AGE_MS;
+}
+
+/** Returns `favourites` nearest to `position` first, and those whose place is gone last. */
+export function sortByDistance(favourites, position) {
+  const getDistance = ({ place }) => getDistanceMeters(position, place);
+  return [...favourites].sort(
+    (first, second) =>
+      first.isPlaceRemoved - second.isPlaceRemoved || getDistance(first) - getDistance(second),
+  );
 }
