@@ -1,4 +1,5 @@
-import { defineCallable } from '../common/defineCallable.js';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { MAX_INSTANCE_COUNT, defineCallable } from '../common/defineCallable.js';
 
 export const ensureProfile = defineCallable({
   access: 'signedIn',
@@ -22,3 +23,12 @@ export const deleteAccount = defineCallable({
   importHandler: () => import('./deleteAccount.js'),
   timeoutSeconds: 540,
 });
+
+export const propagateDisplayName = onDocumentUpdated(
+  { document: 'users/{uid}', retry: true, maxInstances: MAX_INSTANCE_COUNT },
+  async ({ data: { before, after }, params }) => {
+    if (before.get('displayName') === after.get('displayName')) return;
+    const { copyDisplayName } = await import('./copyDisplayName.js');
+    await copyDisplayName(params.uid);
+  },
+);
