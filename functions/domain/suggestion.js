@@ -48,7 +48,7 @@ function createLineSchema(maxLength) {
 
 // A message is the translation key of the sentence that a form shows.
 export const placeFieldSchemas = {
-  category: z.enum(CATEGORIES, 'suggestions.validation.categoryRequired'),
+  category: z.enum(CATEGORIES),
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
   name: createLineSchema(MAX_NAME_LENGTH),
