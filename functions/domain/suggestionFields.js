@@ -67,7 +67,10 @@ const FIELDS_BY_CATEGORY = {
   campsite: CAMPING_FIELDS,
   caravan_site: CAMPING_FIELDS,
   cafe: ['hasToilet'],
+  ev_charger: ['hasToilet'],
+  laundromat: ['hasToilet'],
   parking: ['hasToilet'],
+  pharmacy: ['hasToilet'],
   supermarket: ['hasToilet'],
   other: ['hasToilet'],
 };

@@ -48,6 +48,7 @@ export function createSuggestionService({ backend, clock, placeRepository }) {
   return {
     submitSuggestion: (request) => backend.callFunction('submitSuggestion', request),
     queueOsmExport: (suggestionId) => backend.callFunction('queueOsmExport', { suggestionId }),
+    grantModerator: (email) => backend.callFunction('grantModerator', { email }),
     reviewSuggestion,
     findPossibleDuplicates,
     watchApprovals,
