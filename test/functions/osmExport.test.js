@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions/logger';
 import { createOsmApiFake } from '../../dev/osmApi/createOsmApiFake.js';
 import { getDatabase } from '../../functions/common/admin.js';
 import { createOsmApi } from '../../functions/suggestions/osm/createOsmApi.js';
@@ -69,6 +70,10 @@ describe('through the functions', () => {
 });
 
 describe('against a faulty API', () => {
+  beforeAll(() => {
+    jest.spyOn(logger, 'warn').mockImplementation(() => {});
+  });
+
   /** The document lies outside `suggestions`, where the emulator's trigger would export it too. */
   async function createExport(apiOptions) {
     const fake = await createOsmApiFake();

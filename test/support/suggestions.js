@@ -78,3 +78,8 @@ export async function seedSuggestions(overridesList) {
   await batch.commit();
   return suggestionIds;
 }
+
+/** The queue is oldest first and shared by all test files, so this backdates the suggestion. */
+export function moveToQueueFront(suggestionId) {
+  return getDatabase().doc(`suggestions/${suggestionId}`).update({ createdAt: -Date.now() });
+}
