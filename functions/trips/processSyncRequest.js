@@ -77,15 +77,18 @@ function getReplayResult(device, sequenceNumber) {
   return device.conflicts.find((conflict) => conflict.sequenceNumber === sequenceNumber) ?? {};
 }
 
-/**
- * Returns the device's record after `outcomes`, or null when all of them are replays. A device
- * resends from its oldest unacknowledged operation, so this batch holds every conflict that it
- * can still ask about.
- */
+/** Returns the device's record after `outcomes`, or null when all of them are replays. */
 function createDeviceRecord(outcomes, storedDevice = NEW_DEVICE) {
-  const lastSequenceNumber = outcomes.at(-1)?.sequenceNumber ?? 0;
-  if (lastSequenceNumber <= storedDevice.lastSequenceNumber) return null;
-  return { lastSequenceNumber, conflicts: outcomes.filter(({ conflictReason }) => conflictReason) };
+  const newOutcomes = outcomes.filter(
+    ({ sequenceNumber }) => sequenceNumber > storedDevice.lastSequenceNumber,
+  );
+  if (newOutcomes.length === 0) return null;
+  const newConflicts = newOutcomes.filter(({ conflictReason }) => conflictReason);
+  return {
+    lastSequenceNumber: newOutcomes.at(-1).sequenceNumber,
+    // A replay must get its first outcome again. At most one batch is ever unacknowledged.
+    conflicts: [...storedDevice.conflicts, ...newConflicts].slice(-MAX_BATCH_OPERATION_COUNT),
+  };
 }
 
 /**
