@@ -42,7 +42,9 @@ function createPoint(lat, lon) {
 
 function parseLink(link) {
   const decodedLink = link.replace(/%2C/gi, ',').replace(/%20/g, ' ');
-  const match = LINK_PATTERNS.map((pattern) => pattern.exec(decodedLink)).find(Boolean);
+  // In this form, 0,0 is a placeholder and the query holds the destination.
+  const searchedLink = decodedLink.replace(/^geo:0,0\?/i, '?');
+  const match = LINK_PATTERNS.map((pattern) => pattern.exec(searchedLink)).find(Boolean);
   return match ? createPoint(Number(match[1]), Number(match[2])) : null;
 }
 
@@ -86,9 +88,10 @@ function parsePair(text, isLabelledLongitudeFirst) {
  * comma, degrees with minutes and seconds, hemisphere letters, geo: URIs and map links.
  */
 export function parseCoordinates(text) {
-  const link = /\b(?:geo:|[a-z]+:\/\/)\S+/i.exec(text);
+  const link = /\bgeo:\S+|[a-z]\.[a-z]+\/\S+|:\/\/\S+/i.exec(text);
   if (link) return parseLink(link[0]);
-  if (text.length > MAX_PAIR_LENGTH) return null;
+  // Two bare integers, such as "24/7", are more likely part of a name.
+  if (text.length > MAX_PAIR_LENGTH || /^\s*\d+[\s/]+\d+\s*$/.test(text)) return null;
   const isLabelledLongitudeFirst = /^\W*(lon|lng).*lat/i.test(text);
   return parsePair(normalizePair(text), isLabelledLongitudeFirst);
 }

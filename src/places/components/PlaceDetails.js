@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useRequireAccount } from '../../account/hooks/useRequireAccount.js';
 import Button from '../../ui/Button.js';
 import Row from '../../ui/Row.js';
 import { SPACING } from '../../ui/theme/tokens.js';
@@ -29,6 +30,7 @@ export default function PlaceDetails({
   const context = useTextContext();
   const { t } = context;
   const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
   const navigateToPoint = useNavigateToPoint();
   const now = useCurrentTime();
   const shownCategory = getShownCategory(place, category);
@@ -36,7 +38,7 @@ export default function PlaceDetails({
   const params = { place, category: shownCategory };
 
   function suggestChange(field) {
-    navigation.navigate('SuggestPlace', { ...params, field });
+    requireAccount(() => navigation.navigate('SuggestPlace', { ...params, field }));
   }
 
   return (
@@ -59,7 +61,7 @@ export default function PlaceDetails({
           variant="tonal"
           icon="add"
           label={t('place.addToTrip')}
-          onPress={() => navigation.navigate('AddToTrip', params)}
+          onPress={() => requireAccount(() => navigation.navigate('AddToTrip', params))}
           style={styles.action}
         />
       </Row>
