@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { chromium } from 'playwright-core';
-import { findChromiumPath } from '../../dev/backend/prerequisites.js';
+import { launchChromium } from '../../dev/backend/launchChromium.js';
 import { createLinkedTrip, seedInvitation } from '../support/sharing.js';
 import { addTeardown } from '../support/teardown.js';
 
@@ -18,7 +17,7 @@ const TRIP = {
 
 let browser;
 beforeAll(async () => {
-  browser = await chromium.launch({ executablePath: findChromiumPath() });
+  browser = await launchChromium();
 });
 afterAll(() => browser.close());
 
@@ -101,6 +100,7 @@ describe('the trip page', () => {
     await page.emulateMedia({ media: 'print' });
 
     expect(await page.evaluate('getComputedStyle(document.body).color')).toBe('rgb(17, 19, 24)');
+    expect(await page.evaluate('getComputedStyle(document.body).colorScheme')).toBe('normal');
     expect(await page.getByRole('link').count()).toBe(0);
   });
 

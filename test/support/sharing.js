@@ -2,6 +2,7 @@ import { getDatabase } from '../../functions/common/admin.js';
 import {
   createMember,
   getInvitationReference,
+  getMemberReference,
   grantRole,
 } from '../../functions/sharing/members.js';
 import { getTripReference } from '../../functions/sharing/tripAccess.js';
@@ -20,6 +21,13 @@ export function seedMember(tripId, account, role) {
   return getDatabase().runTransaction(async (transaction) =>
     grantRole(transaction, getTripReference(tripId), member, role),
   );
+}
+
+/** Stores a join request without counting it against the rate limit. */
+export function seedJoinRequest(tripId, account, ownerId) {
+  const member = createMember({ isEmailVerified: true, ...account, profile: account });
+  const reference = getMemberReference(getTripReference(tripId), account.uid);
+  return reference.set({ ...member, ownerId, role: null, status: 'requested' });
 }
 
 /** Stores an invitation without mailing it, and returns its member id. */
