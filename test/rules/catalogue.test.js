@@ -50,11 +50,14 @@ describe.each(['places', 'placeTiles'])('%s', (collectionName) => {
   });
 });
 
-describe.each(['localities', 'placeOverrides', 'rateLimits'])('%s', (collectionName) => {
-  test.each(CLIENT_FACTORIES)('a %s has no access', async (_role, createClient) => {
-    const reference = doc((await createClient()).firestore, collectionName, 'any');
+describe.each(['localities', 'placeOverrides', 'staleTiles', 'rateLimits'])(
+  '%s',
+  (collectionName) => {
+    test.each(CLIENT_FACTORIES)('a %s has no access', async (_role, createClient) => {
+      const reference = doc((await createClient()).firestore, collectionName, 'any');
 
-    await expect(getDoc(reference)).rejects.toMatchObject(PERMISSION_DENIED);
-    await expect(setDoc(reference, { name: 'Changed' })).rejects.toMatchObject(PERMISSION_DENIED);
-  });
-});
+      await expect(getDoc(reference)).rejects.toMatchObject(PERMISSION_DENIED);
+      await expect(setDoc(reference, { name: 'Changed' })).rejects.toMatchObject(PERMISSION_DENIED);
+    });
+  },
+);
