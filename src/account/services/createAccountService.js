@@ -34,11 +34,12 @@ async function createAuthUser(auth, { email, password }) {
 
 /** The account's requests to the server. Each rejects with an error for `getErrorMessage`. */
 export function createAccountService({ adapters, session, settingsStore }) {
-  const { auth, callFunction } = adapters.backend;
+  const { backend } = adapters;
+  const { auth } = backend;
   const { runExclusively } = session;
 
   const requestDeletion = () =>
-    callFunction('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
+    backend.callFunction('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
 
   function applyEmailLanguage() {
     const deviceLocale = resolveLocale(adapters.device.getLocale().languageTag);
@@ -49,7 +50,7 @@ export function createAccountService({ adapters, session, settingsStore }) {
   async function ensureProfile(displayName = getDefaultDisplayName(auth.currentUser.email)) {
     try {
       const settings = pickSettings(settingsStore.getState());
-      return await callFunction('ensureProfile', { displayName, ...settings });
+      return await backend.callFunction('ensureProfile', { displayName, ...settings });
     } catch (error) {
       if (getRefusalReason(error) !== 'deletion-started') throw error;
       await requestDeletion();
