@@ -137,9 +137,12 @@ describe('the operator scripts', () => {
   });
 
   test('an unknown address ends with status 1 and the cause', async () => {
-    await expect(runScript('scripts/grantModerator.js', 'nobody@example.com')).rejects.toMatchObject(
-      { code: 1, stderr: expect.stringContaining('no account has the email nobody@example.com') },
-    );
+    await expect(
+      runScript('scripts/grantModerator.js', 'nobody@example.com'),
+    ).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('no account has the email nobody@example.com'),
+    });
   });
 });
 

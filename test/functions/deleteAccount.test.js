@@ -9,6 +9,7 @@ import { readFavouritePlaceIds, readProfile, seedFavourites } from '../support/a
 import { createAccount, createGuestClient, createTravelerClient } from '../support/clients.js';
 import { createPlace } from '../support/createPlace.js';
 import { seedInvitation, seedMember, seedShareLink } from '../support/sharing.js';
+import { approveSuggestion, getSuggestion, submitNewPlace } from '../support/suggestions.js';
 import {
   createSyncRequest,
   createTripBody,
@@ -19,6 +20,7 @@ import {
 
 const PERMISSION_DENIED = { code: 'permission-denied' };
 const PROFILE_FIELDS = { displayName: 'Returning Traveler', ...DEFAULT_SETTINGS };
+const SUGGESTED_POINT = { lat: -46.41, lon: 168.35 };
 const TRIP_SUBCOLLECTION_IDS = ['stops', 'members', 'devices'];
 
 /** Returns the path of every document whose path or data contains one of `texts`. */
@@ -36,12 +38,6 @@ async function findDocumentPaths(texts) {
       return texts.some((text) => content.includes(text));
     })
     .map(({ ref }) => ref.path);
-}
-
-async function submitSuggestion(client) {
-  const suggestionId = randomUUID();
-  await getDatabase().doc(`suggestions/${suggestionId}`).set({ userId: client.uid, comment: 'x' });
-  return suggestionId;
 }
 
 /** Returns a client whose account has left data in every collection that can name a user. */
@@ -66,9 +62,10 @@ async function createActiveTraveler() {
   ]);
   await seedInvitation((await seedTrip(friend)).tripId, traveler.email);
   const { shareToken } = await seedShareLink(friend, (await seedTrip(friend)).tripId);
-  await traveler.callFunction('updateMembership', { action: 'request', token: shareToken });
+  await traveler.callFunction('updateMembership', { action: 'requestToJoin', token: shareToken });
 
-  const suggestionId = await submitSuggestion(traveler);
+  const suggestionId = await submitNewPlace(traveler, SUGGESTED_POINT, { comment: traveler.email });
+  await approveSuggestion(traveler, await submitNewPlace(friend, SUGGESTED_POINT));
   const identifiers = [traveler.uid, traveler.email, traveler.displayName, ownedTrip.tripId];
   return { traveler, friend, ownedTrip, joinedTrip, suggestionId, identifiers };
 }
@@ -113,9 +110,9 @@ describe('after a deletion', () => {
   });
 
   test('the suggestion remains, without its author', async () => {
-    const suggestion = await getDatabase().doc(`suggestions/${fixture.suggestionId}`).get();
+    const suggestion = await getSuggestion(fixture.suggestionId);
 
-    expect(suggestion.data()).toMatchObject({ userId: null, comment: '' });
+    expect(suggestion).toMatchObject({ userId: null, comment: '' });
   });
 
   describe('the token that was issued before it', () => {
