@@ -9,7 +9,7 @@ function projectPoint({ lat, lon }) {
 }
 
 /** Returns `points` with longitudes that continue past ±180°, so that no leg spans over 180°. */
-export function unwrapLongitudes(points) {
+function unwrapLongitudes(points) {
   let previousLon = points[0]?.lon;
   return points.map(({ lat, lon }) => {
     previousLon += normalizeLongitude(lon - previousLon);
@@ -18,7 +18,7 @@ export function unwrapLongitudes(points) {
 }
 
 /** Returns the `{ center, span }` of non-empty `values`. */
-export function getExtent(values) {
+function getExtent(values) {
   const min = Math.min(...values);
   const max = Math.max(...values);
   return { center: (min + max) / 2, span: max - min };

@@ -1,0 +1,210 @@
+import { createAccount } from '../../../test/support/clients.js';
+import { seedTrip, writeTripOperations } from '../../../test/support/trips.js';
+import { SAMPLE_TOWN_CENTER } from '../../sampleTown/layout.js';
+import { TEST_ACCOUNTS } from '../../seed/accounts.js';
+
+const { traveler, friend, moderator } = TEST_ACCOUNTS;
+const VAN_WEEKEND = 'Alpine van weekend';
+const LOCATED_DEVICE = { permission: 'granted', position: SAMPLE_TOWN_CENTER };
+const LONG_TEXT_TRIP = {
+  title:
+    'From the Baltic coast to the Black Sea along the old trade roads, with every detour we can fit in',
+  currency: 'IDR',
+  startDate: '2031-12-30',
+  endDate: '2031-12-31',
+  stops: [
+    {
+      name: 'Donaudampfschifffahrtsgesellschaft landing stage and riverside motorhome park',
+      note: 'Ring the bell at the barrier and ask for a pitch on the river side, away from the road. The showers take coins.',
+      date: '2031-12-30',
+      estCost: 12_345_678.5,
+    },
+    { name: 'Lighthouse', date: '2032-01-04', lat: 47.9 },
+  ],
+};
+
+async function openTrip(preview, title = VAN_WEEKEND) {
+  await preview.openTab('Trips');
+  await preview.pressText(title);
+  await preview.waitForText('straight line');
+}
+
+function waitForAmenities({ page }) {
+  return page
+    .getByText(/^\d+ m$/)
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+}
+
+async function openStop(preview, name, tripTitle) {
+  await openTrip(preview, tripTitle);
+  await preview.pressText(name);
+  await waitForAmenities(preview);
+}
+
+async function openNewStop(preview) {
+  await openTrip(preview);
+  await preview.press('Add stop');
+}
+
+async function openMenuAction(preview, label, tripTitle) {
+  await openTrip(preview, tripTitle);
+  await preview.press('More actions');
+  await preview.press(label);
+}
+
+/** Signs a new account in, for a scene that changes data, and opens its only trip. */
+async function openOwnTrip(preview, trip) {
+  const account = await createAccount();
+  const { tripId } = await seedTrip(account, trip);
+  await preview.page.evaluate((login) => window.signIn(login).then(() => {}), account);
+  await preview.openTab('Trips');
+  await preview.pressText(trip.title);
+  return { account, tripId };
+}
+
+async function openAddToTrip(preview) {
+  await openStop(preview, 'Fuel in Lindenfurt');
+  await preview.pressText('Nearest toilet');
+  await preview.press('Add to trip');
+}
+
+const LIST_SCENES = {
+  'trips-list': async (preview) => {
+    await preview.openTab('Trips');
+    await preview.waitForText(VAN_WEEKEND);
+  },
+  'trips-list-offline': async (preview) => {
+    await openStop(preview, 'Oberau');
+    await preview.setNetwork('offline');
+    await preview.press('Delete stop');
+    await preview.press('Undo');
+    await preview.press('Back');
+  },
+};
+
+const TRIP_SCENES = {
+  trip: async (preview) => {
+    await openTrip(preview);
+    await waitForAmenities(preview);
+  },
+  'trip-scrolled': async (preview) => {
+    await openTrip(preview);
+    await waitForAmenities(preview);
+    await preview.scrollToText('Hochmoos boardwalk');
+  },
+  'trip-editor-role': (preview) => openTrip(preview, 'River trail on foot'),
+  'trip-viewer-role': (preview) => openTrip(preview, 'Lindenfurt with kids'),
+  'trip-menu': async (preview) => {
+    await openTrip(preview);
+    await preview.press('More actions');
+  },
+  'trip-saved-offline': async (preview) => {
+    await openTrip(preview);
+    await preview.press('Save for offline');
+    await preview.waitForText(/^Nearby places saved/);
+  },
+  'trip-offline': async (preview) => {
+    await preview.openTab('Trips');
+    await preview.waitForText(VAN_WEEKEND);
+    await preview.setNetwork('offline');
+    await preview.pressText(VAN_WEEKEND);
+    await preview.press('Save for offline');
+  },
+  'trip-undo': async (preview) => {
+    await openStop(preview, 'Oberau');
+    await preview.setNetwork('offline');
+    await preview.press('Delete stop');
+  },
+  'trip-route-map': async (preview) => {
+    await openTrip(preview);
+    await preview.press('Open the route map');
+    await waitForAmenities(preview);
+  },
+  stop: (preview) => openStop(preview, 'Fuel in Lindenfurt'),
+  'stop-viewer-role': (preview) => openStop(preview, 'Toy museum', 'Lindenfurt with kids'),
+};
+
+const FORM_SCENES = {
+  'trip-form-error': async (preview) => {
+    await preview.openTab('Trips');
+    await preview.waitForText(VAN_WEEKEND);
+    await preview.press('New trip');
+    await preview.press('Create trip');
+  },
+  'trip-form-calendar': async (preview) => {
+    await openMenuAction(preview, 'Edit trip');
+    await preview.press('Start date');
+  },
+  'trip-form-currency': async (preview) => {
+    await openMenuAction(preview, 'Edit trip');
+    await preview.press('Currency');
+  },
+  'trip-form-read-only': (preview) =>
+    openMenuAction(preview, 'Trip details', 'River trail on foot'),
+  'stop-form-errors': async (preview) => {
+    await openNewStop(preview);
+    await preview.typeText('Estimated cost', '1,2,3');
+    await preview.press('Save');
+  },
+  'stop-form-search': async (preview) => {
+    await openNewStop(preview);
+    await preview.press('Search');
+    await preview.page.getByRole('textbox').last().fill('Market Hall');
+    await preview.waitForText('Market Hall toilets');
+  },
+  'stop-form-place': async (preview) => {
+    await FORM_SCENES['stop-form-search'](preview);
+    await preview.pressText('Market Hall toilets');
+  },
+  'stop-form-pin': async (preview) => {
+    await openNewStop(preview);
+    await preview.press('My position');
+    await preview.press('Move the pin');
+  },
+  'add-to-trip': openAddToTrip,
+};
+
+const TRAVELER_SCENES = Object.entries({ ...LIST_SCENES, ...TRIP_SCENES, ...FORM_SCENES }).map(
+  ([name, prepare]) => ({ name, account: traveler, device: LOCATED_DEVICE, prepare }),
+);
+
+export const SCENES = [
+  { name: 'trips-guest', prepare: (preview) => preview.openTab('Trips') },
+  {
+    name: 'trips-empty',
+    account: moderator,
+    async prepare(preview) {
+      await preview.openTab('Trips');
+      await preview.waitForText('Plan your first trip');
+    },
+  },
+  {
+    name: 'trips-loading',
+    async prepare(preview) {
+      await preview.page.route(/google\.firestore|syncTrip/, () => {});
+      await preview.page.evaluate((login) => window.signIn(login).then(() => {}), traveler);
+      await preview.openTab('Trips');
+    },
+  },
+  ...TRAVELER_SCENES,
+  {
+    name: 'trip-500-stops',
+    account: friend,
+    prepare: (preview) => openTrip(preview, 'The 500-checkpoint challenge'),
+  },
+  {
+    name: 'trip-empty',
+    prepare: (preview) => openOwnTrip(preview, { title: 'Summer on the coast' }),
+  },
+  { name: 'trip-long-text', prepare: (preview) => openOwnTrip(preview, LONG_TEXT_TRIP) },
+  {
+    name: 'trip-gone',
+    async prepare(preview) {
+      const { account, tripId } = await openOwnTrip(preview, { title: 'Summer on the coast' });
+      await writeTripOperations(account, tripId, [{ entityId: tripId, op: 'delete' }]);
+      await preview.waitForText('This trip is no longer available');
+    },
+  },
+];

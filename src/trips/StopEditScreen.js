@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  MAX_STOP_NAME_LENGTH,
+  MAX_STOP_NOTE_LENGTH,
+  STOP_DEFAULTS,
+} from '../../functions/domain/trip.js';
+import Button from '../ui/Button.js';
+import ErrorBanner from '../ui/ErrorBanner.js';
+import FormTextField from '../ui/FormTextField.js';
+import Row from '../ui/Row.js';
+import Screen from '../ui/Screen.js';
+import Text from '../ui/Text.js';
+import { SPACING } from '../ui/theme/tokens.js';
+import MissingTrip from './components/MissingTrip.js';
+import StopDateField from './components/StopDateField.js';
+import StopLocationFields from './components/StopLocationFields.js';
+import { useFieldErrorText } from './hooks/useFieldErrorText.js';
+import { useRetainedTrip } from './hooks/useRetainedTrip.js';
+import { useStopForm } from './hooks/useStopForm.js';
+import { getDefaultStopDate } from './services/timeline.js';
+
+function StopForm({ trip, stop }) {
+  const { t } = useTranslation();
+  const getErrorText = useFieldErrorText();
+  const { control, linkedPlace, setLocation, unlinkPlace, saveStop, isSaving, saveError } =
+    useStopForm(trip, stop);
+
+  return (
+    <Screen
+      title={stop.id ? t('stopForm.editTitle') : t('stopForm.newTitle')}
+      footer={
+        <>
+          <ErrorBanner error={saveError} />
+          <Button label={t('common.save')} isLoading={isSaving} onPress={saveStop} />
+        </>
+      }
+    >
+      <StopLocationFields
+        control={control}
+        linkedPlace={linkedPlace}
+        fallbackPoint={trip.stops.at(-1)}
+        onPickLocation={setLocation}
+        onUnlinkPlace={unlinkPlace}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('stopForm.name')}
+        returnKeyType="done"
+        getErrorText={(fieldError) => getErrorText(fieldError, MAX_STOP_NAME_LENGTH)}
+      />
+      <Row isWrapping style={styles.fields}>
+        <StopDateField control={control} trip={trip} style={styles.field} />
+        <FormTextField
+          control={control}
+          name="estCost"
+          label={t('stopForm.cost')}
+          inputMode="decimal"
+          trailing={<Text color="textMuted">{trip.currency}</Text>}
+          getErrorText={getErrorText}
+          style={styles.field}
+        />
+      </Row>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('stopForm.note')}
+        multiline
+        getErrorText={(fieldError) => getErrorText(fieldError, MAX_STOP_NOTE_LENGTH)}
+      />
+    </Screen>
+  );
+}
+
+/** Params: `tripId`, and the `stopId` of an existing stop or optionally the `date` of a new one. */
+export default function StopEditScreen({ route }) {
+  const { tripId, stopId, date } = route.params;
+  const { trip, status } = useRetainedTrip(tripId);
+  if (!trip) return <MissingTrip tripId={tripId} status={status} />;
+  const stop = trip.stopsById[stopId] ?? {
+    ...STOP_DEFAULTS,
+    date: date ?? getDefaultStopDate(trip),
+  };
+  return <StopForm trip={trip} stop={stop} />;
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start', rowGap: SPACING.lg },
+  field: { flexGrow: 1, flexBasis: 165 },
+});
