@@ -1,4 +1,5 @@
 import { ACCOUNT_SCREENS } from '../account/screens.js';
+import FavouriteButton from '../favourites/components/FavouriteButton.js';
 import { FAVOURITE_SCREENS } from '../favourites/screens.js';
 import { MAP_SCREENS } from '../map/screens.js';
 import { SEARCH_SCREENS } from '../map/search/screens.js';
@@ -12,7 +13,7 @@ import { SYNC_SCREENS } from '../trips/sync/screens.js';
 
 // Components of a later feature that a screen of an earlier one renders. Passing them here keeps
 // the features free of import cycles.
-const EXTRA_PROPS_BY_ROUTE = {};
+const EXTRA_PROPS_BY_ROUTE = { PlaceDetail: { FavouriteButton } };
 
 const ROUTES = [
   ...MAP_SCREENS,
@@ -34,6 +35,6 @@ const ROUTES = [
 }));
 
 export const TAB_ROUTES = ['Map', 'Favourites', 'Trips', 'Profile'].map(
-  (name) => ROUTES.find((route) => route.name === name) ?? { name, component: () => null },
+  (name) => ROUTES.find((route) => route.name === name) ?? { name, component: function EmptyTab() { return null; } },
 );
 export const STACK_ROUTES = ROUTES.filter((route) => !route.isTab);
