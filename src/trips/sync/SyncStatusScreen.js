@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../core/ServicesContext.js';
 import { useAsyncAction } from '../../core/useAsyncAction.js';
 import { useIsConnected } from '../../core/useIsConnected.js';
-import Banner from '../../ui/Banner.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
 import EmptyState from '../../ui/EmptyState.js';
@@ -10,6 +9,7 @@ import ListRow from '../../ui/ListRow.js';
 import Screen from '../../ui/Screen.js';
 import Section from '../../ui/Section.js';
 import Text from '../../ui/Text.js';
+import OfflineBanner from '../components/OfflineBanner.js';
 import ChangeList from './components/ChangeList.js';
 import ConflictCard from './components/ConflictCard.js';
 import { listConflicts, listPendingChanges } from './conflicts.js';
@@ -65,13 +65,7 @@ export default function SyncStatusScreen({ navigation, route }) {
 
   return (
     <Screen title={t('sync.title')} footer={retryButton}>
-      {isOffline && (
-        <Banner
-          icon="cloud-offline-outline"
-          title={t('common.offline')}
-          message={t('sync.offlineMessage')}
-        />
-      )}
+      {isOffline && <OfflineBanner />}
       {conflicts.length > 0 && (
         <Section title={t('sync.conflictsTitle')}>
           {conflicts.map((conflict) => (

@@ -44,7 +44,7 @@ export default function ChangeList({ changes, numberOfLines }) {
       {changes.length > visibleCount && (
         <Button
           variant="text"
-          label={t('sync.showMore')}
+          label={t('trip.showMore')}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
