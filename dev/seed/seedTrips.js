@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '../../src/trips/services/calendarDates.js';
-import { seedTrip, setTripRole } from '../../test/support/trips.js';
+import { seedMember } from '../../test/support/sharing.js';
+import { seedTrip } from '../../test/support/trips.js';
 import { toPoint } from '../sampleTown/layout.js';
 import { TEST_ACCOUNTS } from './accounts.js';
 
@@ -91,7 +92,7 @@ export async function seedTrips() {
   ];
   for (const { trip, owner, member, role } of sharedTrips) {
     const { tripId } = await seedTrip(owner, createTrip(trip));
-    await setTripRole(tripId, member, role);
+    await seedMember(tripId, member, role);
   }
   await seedTrip(friend, createTrip(createLongTour()));
 }

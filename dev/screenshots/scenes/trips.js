@@ -151,7 +151,7 @@ const FORM_SCENES = {
   'stop-form-search': async (preview) => {
     await openNewStop(preview);
     await preview.press('Search');
-    await preview.page.getByRole('textbox').last().fill('Market Hall');
+    await preview.page.getByRole('searchbox').fill('Market Hall');
     await preview.waitForText('Market Hall toilets');
   },
   'stop-form-place': async (preview) => {

@@ -6,6 +6,8 @@ import { useFormatters } from '../../i18n/useFormatters.js';
 import Text from '../../ui/Text.js';
 import { SPACING } from '../../ui/theme/tokens.js';
 
+const NO_VALUE = '–';
+
 function Total({ value, caption }) {
   return (
     <View accessible style={styles.total}>
@@ -30,10 +32,13 @@ export default function TripTotals({ stops, currency }) {
         caption={t('trip.stopsCaption', { count: stopCount })}
       />
       <Total
-        value={distanceMeters > 0 ? formatDistance(distanceMeters) : '–'}
+        value={distanceMeters > 0 ? formatDistance(distanceMeters) : NO_VALUE}
         caption={t('trip.distanceCaption')}
       />
-      <Total value={formatMoney(totalCost ?? 0, currency)} caption={t('trip.costCaption')} />
+      <Total
+        value={totalCost === null ? NO_VALUE : formatMoney(totalCost, currency)}
+        caption={t('trip.costCaption')}
+      />
     </View>
   );
 }
