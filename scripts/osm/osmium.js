@@ -38,11 +38,13 @@ export async function inspectOsmFile(filePath, signal) {
   }
 }
 
-/** osmium's filters are case-sensitive and do not split lists, so these match substrings. */
+/** osmium's filters are case-sensitive and do not split lists, so every list passes. */
 function formatFilterExpressions(tagFilters) {
-  return tagFilters.flatMap(({ key, values }) =>
-    values.flatMap((value) => [`${key}=*${value}*`, `${key}=${value.toUpperCase()}`]),
-  );
+  return [...new Set(tagFilters.map(({ key }) => key))].flatMap((key) => {
+    const values = tagFilters.flatMap((filter) => (filter.key === key ? filter.values : []));
+    const spellings = values.flatMap((value) => [value, value.toUpperCase()]);
+    return [`${key}=${spellings.join(',')}`, `${key}=*;*`];
+  });
 }
 
 /**
@@ -82,8 +84,9 @@ export async function* readFeatures(featuresPath, onProgress) {
   let byteCount = 0;
   try {
     for await (const line of createInterface({ input })) {
-      const { geometry, properties } = JSON.parse(line);
-      const { '@type': type, '@id': id, '@timestamp': timestampSeconds, ...tags } = properties;
+      // The attributes stay among the tags: no rule reads them, and a copy costs more than the parse.
+      const { geometry, properties: tags } = JSON.parse(line);
+      const { '@type': type, '@id': id, '@timestamp': timestampSeconds } = tags;
       // A file without metadata has the timestamp 0 or 1.
       const editedAt = timestampSeconds > 1 ? timestampSeconds * 1000 : null;
       yield { osmId: `${type}/${id}`, editedAt, geometry, tags };

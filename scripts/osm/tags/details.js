@@ -144,16 +144,22 @@ function getVehicleDetails(tags) {
   };
 }
 
-/** Returns the optional fields of a place; those that are unknown are undefined or empty. */
-export function getDetails(tags, { categories, subtype }) {
+function getServiceDetails(tags, { categories, subtype }) {
   return {
-    surveyDate: getSurveyDate(tags),
-    wheelchairDescription: parseText(tags['wheelchair:description']),
-    ...getSanitaryDetails(tags),
-    ...getWaterDetails(tags),
-    ...getVehicleDetails(tags),
-    ...(categories.includes('laundromat') && { isSelfService: parseBoolean(tags.self_service) }),
-    ...(categories.includes('pharmacy') && { isDispensing: parseBoolean(tags.dispensing) }),
-    ...(subtype === 'hospital' && { hasEmergencyDepartment: parseBoolean(tags.emergency) }),
+    isSelfService: categories.includes('laundromat') ? parseBoolean(tags.self_service) : undefined,
+    isDispensing: categories.includes('pharmacy') ? parseBoolean(tags.dispensing) : undefined,
+    hasEmergencyDepartment: subtype === 'hospital' ? parseBoolean(tags.emergency) : undefined,
   };
+}
+
+/** Returns the optional fields of a place in groups; an unknown value is undefined or empty. */
+export function listDetailGroups(tags, kind) {
+  const wheelchairDescription = parseText(tags['wheelchair:description']);
+  return [
+    { surveyDate: getSurveyDate(tags), wheelchairDescription },
+    getSanitaryDetails(tags),
+    getWaterDetails(tags),
+    getVehicleDetails(tags),
+    getServiceDetails(tags, kind),
+  ];
 }

@@ -1,9 +1,9 @@
 import { PLACE_DEFAULTS } from '../../../functions/domain/place.js';
-import { getDetails, getPaymentMethods } from './details.js';
+import { getPaymentMethods, listDetailGroups } from './details.js';
 import { getHostedFacilities, getOwnFacility } from './facilities.js';
 import { isOutOfService, listKinds } from './kinds.js';
 import { getNames, getOwnerNames } from './names.js';
-import { hasValue, omitUnknownValues, parseText } from './tagValues.js';
+import { hasValue, mergeKnownValues, parseText } from './tagValues.js';
 
 function isCaravanCampsite(tags, kinds) {
   const allowsCaravans = ['caravans', 'motorhome'].some((key) =>
@@ -78,19 +78,18 @@ export function getPlaceFields(tags) {
   const otherFacilities = [...facilities]
     .filter(([category]) => category !== ownFields.category)
     .map(([category, { feeCondition, ...facility }]) => [category, facility]);
+  const requiredFields = {
+    name,
+    categories,
+    facilities: Object.fromEntries(otherFacilities),
+    payment: getPaymentMethods(tags),
+    hasToilet: getHasToilet(tags, categories, allFacilities),
+    openingHours: getOpeningHours(tags, categories),
+  };
+  const detailGroups = listDetailGroups(tags, { categories, subtype: ownFields.subtype });
   return {
     ...PLACE_DEFAULTS,
-    ...omitUnknownValues({
-      name,
-      localizedNames,
-      ...ownerNames,
-      ...ownFields,
-      categories,
-      facilities: Object.fromEntries(otherFacilities),
-      payment: getPaymentMethods(tags),
-      hasToilet: getHasToilet(tags, categories, allFacilities),
-      openingHours: getOpeningHours(tags, categories),
-      ...getDetails(tags, { categories, subtype: ownFields.subtype }),
-    }),
+    ...requiredFields,
+    ...mergeKnownValues([ownFields, { localizedNames }, ownerNames, ...detailGroups]),
   };
 }

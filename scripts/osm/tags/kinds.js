@@ -1,6 +1,6 @@
 // What an object is, as opposed to what it offers (facilities.js).
 import { getPotability } from './details.js';
-import { hasValue } from './tagValues.js';
+import { hasValue, splitValues } from './tagValues.js';
 
 const UNLISTED_PARKING_TYPES = [
   ...['street_side', 'lane', 'on_kerb', 'half_on_kerb', 'shoulder', 'no'],
@@ -14,48 +14,49 @@ const hasTouringPitches = (tags) => tags.permanent_camping !== 'only';
 
 /** The first rule that matches gives the place's own category. */
 const KIND_RULES = [
-  ['amenity', 'toilets', { category: 'toilet' }],
-  ['amenity', 'fuel', { category: 'fuel' }],
-  ['highway', 'services', { category: 'rest_area' }],
-  ['highway', 'rest_area', { category: 'rest_area' }],
-  ['tourism', 'camp_site', { category: 'campsite', isListed: hasTouringPitches }],
-  ['tourism', 'caravan_site', { category: 'caravan_site', isListed: hasTouringPitches }],
-  ['natural', 'spring', { category: 'spring' }],
-  ['amenity', 'drinking_water', { category: 'water', isListed: isNotUndrinkable }],
-  [
-    'amenity',
-    'water_point',
-    { category: 'water', isListed: isNotUndrinkable, subtype: 'water_point' },
-  ],
-  ['amenity', 'shower', { category: 'shower' }],
-  ['amenity', 'fountain', { category: 'water', isListed: isStatedDrinkable }],
-  ['man_made', 'water_tap', { category: 'water', isListed: isStatedDrinkable }],
-  ['man_made', 'water_well', { category: 'water', isListed: isStatedDrinkable }],
-  ['amenity', 'charging_station', { category: 'ev_charger' }],
-  ['amenity', 'ev_charging', { category: 'ev_charger' }],
-  ['amenity', 'parking', { category: 'parking', isListed: isTravelerParking }],
-  ['amenity', 'hospital', { category: 'emergency', subtype: 'hospital' }],
-  ['healthcare', 'hospital', { category: 'emergency', subtype: 'hospital' }],
-  ['amenity', 'police', { category: 'emergency', subtype: 'police' }],
-  ['amenity', 'fire_station', { category: 'emergency', subtype: 'fire_station' }],
-  ['amenity', 'pharmacy', { category: 'pharmacy' }],
-  ['healthcare', 'pharmacy', { category: 'pharmacy' }],
-  ['shop', 'supermarket', { category: 'supermarket' }],
-  ['amenity', 'cafe', { category: 'cafe' }],
-  ['shop', 'convenience', { category: 'supermarket', subtype: 'convenience' }],
-  ['shop', 'laundry', { category: 'laundromat' }],
-  ['amenity', 'atm', { category: 'atm' }],
-  ['emergency', 'ambulance_station', { category: 'emergency', subtype: 'ambulance_station' }],
-  ['emergency', 'mountain_rescue', { category: 'emergency', subtype: 'mountain_rescue' }],
-  ['emergency', 'defibrillator', { category: 'emergency', subtype: 'defibrillator' }],
-  ['emergency', 'phone', { category: 'emergency', subtype: 'emergency_phone' }],
-  ['amenity', 'sanitary_dump_station', { category: 'other', subtype: 'dump_station' }],
-  ['amenity', 'bicycle_repair_station', { category: 'other', subtype: 'bicycle_repair' }],
-  ['amenity', 'compressed_air', { category: 'other', subtype: 'compressed_air' }],
-  ['amenity', 'waste_disposal', { category: 'other', subtype: 'waste_disposal' }],
-  ['shop', 'gas', { category: 'other', subtype: 'bottled_gas' }],
-  ['tourism', 'picnic_site', { category: 'other', subtype: 'picnic_site' }],
-].map(([key, value, kind]) => ({ key, values: [value], ...kind }));
+  { tag: 'amenity=toilets', category: 'toilet' },
+  { tag: 'amenity=fuel', category: 'fuel' },
+  { tag: 'highway=services', category: 'rest_area' },
+  { tag: 'highway=rest_area', category: 'rest_area' },
+  { tag: 'tourism=camp_site', category: 'campsite', isListed: hasTouringPitches },
+  { tag: 'tourism=caravan_site', category: 'caravan_site', isListed: hasTouringPitches },
+  { tag: 'natural=spring', category: 'spring' },
+  { tag: 'amenity=drinking_water', category: 'water', isListed: isNotUndrinkable },
+  {
+    tag: 'amenity=water_point',
+    category: 'water',
+    isListed: isNotUndrinkable,
+    subtype: 'water_point',
+  },
+  { tag: 'amenity=shower', category: 'shower' },
+  { tag: 'amenity=fountain', category: 'water', isListed: isStatedDrinkable },
+  { tag: 'man_made=water_tap', category: 'water', isListed: isStatedDrinkable },
+  { tag: 'man_made=water_well', category: 'water', isListed: isStatedDrinkable },
+  { tag: 'amenity=charging_station', category: 'ev_charger' },
+  { tag: 'amenity=ev_charging', category: 'ev_charger' },
+  { tag: 'amenity=parking', category: 'parking', isListed: isTravelerParking },
+  { tag: 'amenity=hospital', category: 'emergency', subtype: 'hospital' },
+  { tag: 'healthcare=hospital', category: 'emergency', subtype: 'hospital' },
+  { tag: 'amenity=police', category: 'emergency', subtype: 'police' },
+  { tag: 'amenity=fire_station', category: 'emergency', subtype: 'fire_station' },
+  { tag: 'amenity=pharmacy', category: 'pharmacy' },
+  { tag: 'healthcare=pharmacy', category: 'pharmacy' },
+  { tag: 'shop=supermarket', category: 'supermarket' },
+  { tag: 'amenity=cafe', category: 'cafe' },
+  { tag: 'shop=convenience', category: 'supermarket', subtype: 'convenience' },
+  { tag: 'shop=laundry', category: 'laundromat' },
+  { tag: 'amenity=atm', category: 'atm' },
+  { tag: 'emergency=ambulance_station', category: 'emergency', subtype: 'ambulance_station' },
+  { tag: 'emergency=mountain_rescue', category: 'emergency', subtype: 'mountain_rescue' },
+  { tag: 'emergency=defibrillator', category: 'emergency', subtype: 'defibrillator' },
+  { tag: 'emergency=phone', category: 'emergency', subtype: 'emergency_phone' },
+  { tag: 'amenity=sanitary_dump_station', category: 'other', subtype: 'dump_station' },
+  { tag: 'amenity=bicycle_repair_station', category: 'other', subtype: 'bicycle_repair' },
+  { tag: 'amenity=compressed_air', category: 'other', subtype: 'compressed_air' },
+  { tag: 'amenity=waste_disposal', category: 'other', subtype: 'waste_disposal' },
+  { tag: 'shop=gas', category: 'other', subtype: 'bottled_gas' },
+  { tag: 'tourism=picnic_site', category: 'other', subtype: 'picnic_site' },
+];
 
 const SUBTYPE_RULES = [
   { category: 'toilet', key: 'toilets:position', value: 'urinal', subtype: 'urinal' },
@@ -83,7 +84,11 @@ const OUT_OF_SERVICE_TAGS = [
 ];
 
 /** The `{ key, values }` of every tag that can give an object a kind. */
-export const KIND_TAGS = KIND_RULES.map(({ key, values }) => ({ key, values }));
+export const KIND_TAGS = KIND_RULES.map(({ tag }) => {
+  const [key, value] = tag.split('=');
+  return { key, values: [value] };
+});
+const KIND_KEYS = [...new Set(KIND_TAGS.map(({ key }) => key))];
 
 /** Returns true for a broken or disused object, whatever tags remain from its use. */
 export function isOutOfService(tags) {
@@ -101,7 +106,10 @@ function getSubtype(tags, rule) {
 
 /** Returns the `{ category, subtype }` of each listed kind that the object is, main kind first. */
 export function listKinds(tags) {
+  const presentTags = KIND_KEYS.flatMap((key) =>
+    splitValues(tags[key]).map((value) => `${key}=${value}`),
+  );
   return KIND_RULES.filter(
-    ({ key, values, isListed }) => hasValue(tags, key, values) && (isListed?.(tags) ?? true),
+    ({ tag, isListed }) => presentTags.includes(tag) && (isListed?.(tags) ?? true),
   ).map((rule) => ({ category: rule.category, subtype: getSubtype(tags, rule) }));
 }

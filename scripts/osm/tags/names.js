@@ -1,4 +1,4 @@
-import { omitUnknownValues, parseText } from './tagValues.js';
+import { parseText } from './tagValues.js';
 
 const LANGUAGE_KEY_PATTERN = /^name:([a-z]{2})$/;
 // Other languages and scripts, such as `name:gsw` and `name:ja-Latn`, but not `name:etymology`.
@@ -35,10 +35,7 @@ export function getNames(tags) {
 /** Returns `brand` and `operator`, each unless it repeats the name. */
 export function getOwnerNames(tags, name) {
   const parseOwnerName = (value) => (value === name ? undefined : parseText(value));
-  return omitUnknownValues({
-    brand: parseOwnerName(tags.brand),
-    operator: parseOwnerName(tags.operator),
-  });
+  return { brand: parseOwnerName(tags.brand), operator: parseOwnerName(tags.operator) };
 }
 
 /** Returns a line such as `Market Street 3, Vaduz`, or null. */

@@ -2,18 +2,16 @@
 
 const MAX_TEXT_LENGTH = 255;
 
-const ACCESS_BY_VALUE = new Map(
-  Object.entries({
-    public: ['yes', 'public', 'permissive'],
-    customers: ['customers', 'customer', 'guests', 'visitors', 'destination'],
-    key: ['key'],
-    permit: ['permit', 'network'],
-    private: [
-      ...['private', 'no', 'employees', 'staff', 'residents', 'students', 'members'],
-      ...['delivery', 'emergency', 'official', 'military', 'agricultural', 'forestry'],
-    ],
-  }).flatMap(([access, values]) => values.map((value) => [value, access])),
-);
+const TAG_VALUES_BY_ACCESS = {
+  public: ['yes', 'public', 'permissive'],
+  customers: ['customers', 'customer', 'guests', 'visitors', 'destination'],
+  key: ['key'],
+  permit: ['permit', 'network'],
+  private: [
+    ...['private', 'no', 'employees', 'staff', 'residents', 'students', 'members'],
+    ...['delivery', 'emergency', 'official', 'military', 'agricultural', 'forestry'],
+  ],
+};
 
 /** Returns the items of a semicolon-separated value, in lower case. */
 export function splitValues(value) {
@@ -21,7 +19,7 @@ export function splitValues(value) {
 }
 
 export function hasValue(tags, key, expectedValues) {
-  return splitValues(tags[key]).some((value) => expectedValues.includes(value));
+  return key in tags && parseEnum(tags[key], expectedValues) !== undefined;
 }
 
 /** Returns the first item of `value` that is one of `allowedValues`, or undefined. */
@@ -41,8 +39,10 @@ export function parseText(value) {
 
 /** Returns a place's `access`, `private`, or undefined. In a list the most open value counts. */
 export function parseAccess(value) {
-  const accessValues = splitValues(value).map((item) => ACCESS_BY_VALUE.get(item));
-  return [...ACCESS_BY_VALUE.values()].find((access) => accessValues.includes(access));
+  if (!value) return undefined;
+  return Object.keys(TAG_VALUES_BY_ACCESS).find((access) =>
+    parseEnum(value, TAG_VALUES_BY_ACCESS[access]),
+  );
 }
 
 export function parseWheelchair(value) {
@@ -74,10 +74,18 @@ export function parseLengthMeters(value = '') {
   return Math.floor(inches * 2.54) / 100 || undefined;
 }
 
-/** Returns `values` without the keys whose value is undefined, or an empty array or object. */
-export function omitUnknownValues(values) {
-  const isEmpty = (value) => value && typeof value === 'object' && Object.keys(value).length === 0;
-  return Object.fromEntries(
-    Object.entries(values).filter(([, value]) => value !== undefined && !isEmpty(value)),
-  );
+function isKnownValue(value) {
+  if (value === undefined) return false;
+  return value === null || typeof value !== 'object' || Object.keys(value).length > 0;
+}
+
+/** Returns the entries of `groups` in one object, except undefined, empty arrays and empty objects. */
+export function mergeKnownValues(groups) {
+  const knownValues = {};
+  for (const group of groups) {
+    for (const key of Object.keys(group)) {
+      if (isKnownValue(group[key])) knownValues[key] = group[key];
+    }
+  }
+  return knownValues;
 }
