@@ -35,6 +35,12 @@ const ROUTES = [
 }));
 
 export const TAB_ROUTES = ['Map', 'Favourites', 'Trips', 'Profile'].map(
-  (name) => ROUTES.find((route) => route.name === name) ?? { name, component: function EmptyTab() { return null; } },
+  (name) =>
+    ROUTES.find((route) => route.name === name) ?? {
+      name,
+      component: function EmptyTab() {
+        return null;
+      },
+    },
 );
 export const STACK_ROUTES = ROUTES.filter((route) => !route.isTab);
