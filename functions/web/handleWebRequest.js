@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import accepts from 'accepts';
 import contentDisposition from 'content-disposition';
 import { logger } from 'firebase-functions';
@@ -21,6 +22,7 @@ const RESPONSE_HEADERS = {
   Vary: 'Accept-Language',
 };
 const ALLOWED_METHODS = ['GET', 'HEAD'];
+const PREVIEW_IMAGE = readFileSync(new URL('./preview.png', import.meta.url));
 
 // Express sends a string as HTML and an object as JSON.
 const BODY_RENDERERS_BY_PATH = new Map([
@@ -54,6 +56,8 @@ async function createResponse(request, localizer) {
     return { status: 405, headers: { Allow: ALLOWED_METHODS.join(', ') }, body: '' };
   }
   const path = request.path.replace(/\/$/, '');
+  if (path === '/preview.png')
+    return { headers: { 'Content-Type': 'image/png' }, body: PREVIEW_IMAGE };
   const renderBody = BODY_RENDERERS_BY_PATH.get(path);
   if (renderBody) return { body: renderBody(localizer) };
 

@@ -2,13 +2,11 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { APP_STORE_URL, getPublicUrl, PLAY_STORE_URL } from '../sharing/params.js';
 import { createTrustedMarkup, html } from './html.js';
-import { renderIcon } from './icons.js';
 
 const STYLES = readFileSync(new URL('./styles.css', import.meta.url), 'utf8').replace(/\s+/g, ' ');
 const STYLE_ELEMENT = createTrustedMarkup(`<style>${STYLES}</style>`);
-const FAVICON_URL = `data:image/svg+xml,${encodeURIComponent(
-  readFileSync(new URL('./favicon.svg', import.meta.url), 'utf8'),
-)}`;
+const LOGO = readFileSync(new URL('./logo.svg', import.meta.url), 'utf8');
+const FAVICON_URL = `data:image/svg+xml;base64,${btoa(LOGO)}`;
 
 /** Allows the inline style sheet and the inline favicon, and nothing else. */
 export const CONTENT_SECURITY_POLICY = [
@@ -46,12 +44,13 @@ export function renderDocument({ title, description, content }, localizer) {
         <meta property="og:site_name" content="Wayside" />
         <meta property="og:title" content="${title}" />
         <meta property="og:description" content="${description}" />
+        <meta property="og:image" content="${getPublicUrl('/preview.png')}" />
         <meta name="twitter:card" content="summary" />
         <link rel="icon" href="${FAVICON_URL}" />
         ${STYLE_ELEMENT}
       </head>
       <body>
-        <header><span class="logo">${renderIcon('pin')}</span>Wayside</header>
+        <header>${createTrustedMarkup(LOGO)}Wayside</header>
         ${content} ${renderFooter(localizer)}
       </body>
     </html>`.toString();

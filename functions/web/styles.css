@@ -120,18 +120,12 @@ nav a {
   stroke-linecap: round;
   stroke-linejoin: round;
 }
-.logo,
 .number,
 .illustration {
   display: grid;
   place-items: center;
   background: var(--primary);
   color: #fff;
-}
-.logo {
-  width: 32px;
-  height: 32px;
-  border-radius: 9px;
 }
 .actions {
   display: flex;

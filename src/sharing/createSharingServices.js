@@ -1,3 +1,5 @@
-export function createSharingServices() {
-  return {};
+import { createSharingService } from './services/createSharingService.js';
+
+export function createSharingServices({ adapters }) {
+  return { sharingService: createSharingService(adapters.backend) };
 }

@@ -76,6 +76,8 @@ describe('the trip page', () => {
 
     expect(await getContent('og:title')).toBe('Lake weekend');
     expect(await getContent('og:description')).toMatch(/15 May 2027 · 3 stops$/);
+    const imageResponse = await fetch(await getContent('og:image'));
+    expect(imageResponse.headers.get('content-type')).toBe('image/png');
   });
 
   test('makes one request and violates no policy', async () => {

@@ -1,0 +1,1 @@
+export const ROLE_ICONS = { viewer: 'eye-outline', editor: 'create-outline' };
