@@ -56,6 +56,7 @@ function createNativeProject(platform, testDirectories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: '<rootDir>/test/support/jest/resolver.cjs',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [EMULATOR_SETUP, '<rootDir>/test/support/jest/setUpNativeTests.js'],

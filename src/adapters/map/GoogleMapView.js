@@ -25,6 +25,8 @@ export default function GoogleMapView({
 }) {
   const mapRef = useRef(null);
   const widthRef = useRef(useWindowDimensions().width);
+  // iOS moves the camera again whenever this prop changes.
+  const [initialNativeCamera] = useState(() => toNativeCamera(initialCamera));
   const [isReady, setIsReady] = useState(false);
   const [requestedMove, setRequestedMove] = useState(null);
 
@@ -43,6 +45,12 @@ export default function GoogleMapView({
     else mapRef.current.setCamera(camera);
   }, [isReady, requestedMove]);
 
+  function handleRegionChange(region, { isGesture }) {
+    // A map that has no size yet reports an empty region.
+    if (region.longitudeDelta === 0) return;
+    onCameraChange?.(toCamera(region, widthRef.current), { isGesture: Boolean(isGesture) });
+  }
+
   function handlePress({ nativeEvent }) {
     // A press on a marker bubbles to the map.
     if (nativeEvent.action !== 'marker-press') onPress?.(toPoint(nativeEvent.coordinate));
@@ -52,7 +60,7 @@ export default function GoogleMapView({
     <MapView
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
-      initialCamera={toNativeCamera(initialCamera)}
+      initialCamera={initialNativeCamera}
       customMapStyle={isDark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
       mapPadding={{ ...insets, left: 0, right: 0 }}
       paddingAdjustmentBehavior="never"
@@ -67,9 +75,7 @@ export default function GoogleMapView({
         widthRef.current = nativeEvent.layout.width;
       }}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={(region, { isGesture }) =>
-        onCameraChange?.(toCamera(region, widthRef.current), { isGesture: Boolean(isGesture) })
-      }
+      onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
       onLongPress={({ nativeEvent }) => onLongPress?.(toPoint(nativeEvent.coordinate))}
       {...viewProps}
