@@ -1,3 +1,1 @@
-import ImportGpxScreen from './ImportGpxScreen.js';
-
-export const GPX_SCREENS = [{ name: 'ImportGpx', component: ImportGpxScreen }];
+export const GPX_SCREENS = [];
