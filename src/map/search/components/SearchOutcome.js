@@ -4,6 +4,7 @@ import Banner from '../../../ui/Banner.js';
 import EmptyState from '../../../ui/EmptyState.js';
 import ErrorState from '../../../ui/ErrorState.js';
 import Skeleton from '../../../ui/Skeleton.js';
+import RecentSearches from './RecentSearches.js';
 import SearchResultList from './SearchResultList.js';
 
 /**
@@ -32,7 +33,8 @@ export default function SearchOutcome({ search, recentMatches, hasCategoryMatch,
   }
   if (status === 'loading') return <Skeleton rowCount={4} />;
   if (status === 'failed') return <ErrorState error={error} onRetry={retry} />;
-  if (status === 'idle') return null;
+  // Without a connection nothing was searched, so "No matches" would be wrong.
+  if (status === 'idle') return <RecentSearches onSelect={onSelect} />;
   return (
     <EmptyState icon="search" title={t('search.noMatches')} message={t('search.noMatchesHint')} />
   );
