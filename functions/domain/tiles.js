@@ -151,6 +151,11 @@ export function getEntryPlace(entry) {
   return placesByEntry.get(entry);
 }
 
+/** Returns a string that identifies the place of a `TileEntry`, without hashing its id. */
+export function getEntryKey(entry) {
+  return entry.row[4] || getEntryPlace(entry).id;
+}
+
 /** Returns every `Place` on a page. */
 export function decodeTilePage(pageText) {
   return parseTileEntries(pageText).map(getEntryPlace);

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { EMPTY_FILTERS, filtersSchema } from '../../functions/domain/filters.js';
+import { createSearchServices } from './search/createSearchServices.js';
 import { createPersistedStore } from './services/createPersistedStore.js';
 import { WORLD_CAMERA } from './viewport.js';
 
 const cameraSchema = z.object({ lat: z.number(), lon: z.number(), zoom: z.number() });
 
 /** `filterStore` holds `{ filters }` and `mapViewStore` holds `{ camera }`. */
-export function createMapServices({ adapters: { storage } }) {
+export function createMapServices(services) {
+  const { storage } = services.adapters;
   const filters = createPersistedStore({
     storage,
     field: 'filters',
@@ -25,5 +27,10 @@ export function createMapServices({ adapters: { storage } }) {
     return () => stopFunctions.forEach((stop) => stop());
   }
 
-  return { filterStore: filters.store, mapViewStore: camera.store, start };
+  return {
+    filterStore: filters.store,
+    mapViewStore: camera.store,
+    ...createSearchServices(services),
+    start,
+  };
 }

@@ -1,5 +1,5 @@
-import { getCellGeohash } from '../../functions/domain/cells.js';
 import { encodeTilePages } from '../../functions/domain/tiles.js';
+import { groupByCell } from './groupByCell.js';
 
 /** Returns a tile source over `places` that records each query's geohashes in `queries`. */
 export function createMemoryTileSource(places = []) {
@@ -10,13 +10,7 @@ export function createMemoryTileSource(places = []) {
   /** Replaces the content of every cell that holds one of `newPlaces`. */
   function replacePlaces(newPlaces) {
     version += 1;
-    const placesByGeohash = new Map();
-    for (const place of newPlaces) {
-      const geohash = getCellGeohash(place);
-      if (!placesByGeohash.has(geohash)) placesByGeohash.set(geohash, []);
-      placesByGeohash.get(geohash).push(place);
-    }
-    for (const [geohash, cellPlaces] of placesByGeohash) {
+    for (const [geohash, cellPlaces] of groupByCell(newPlaces)) {
       cells.set(geohash, { updatedAt: version, pages: encodeTilePages(cellPlaces) });
     }
   }

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-
-const FORMAT_VERSION = 1;
+import { readStoredValue, writeCachedValue } from '../../account/services/storedValue.js';
 
 /**
  * Returns a store of `{ isLoaded, [field]: value }` whose value survives a restart, and its `start`.
@@ -10,26 +9,13 @@ export function createPersistedStore({ storage, field, schema, initialValue }) {
   const storageKey = `map:${field}`;
   const store = createStore(() => ({ isLoaded: false, [field]: initialValue }));
 
-  async function readValue() {
-    try {
-      const { formatVersion, value } = JSON.parse(await storage.getItem(storageKey));
-      return formatVersion === FORMAT_VERSION ? schema.parse(value) : initialValue;
-    } catch {
-      return initialValue;
-    }
-  }
-
-  function writeValue(state, previousState) {
-    if (!previousState.isLoaded || state[field] === previousState[field]) return;
-    const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value: state[field] });
-    storage
-      .setItem(storageKey, text)
-      .catch((error) => console.warn(`Saving ${storageKey} failed`, error));
-  }
-
   function start() {
-    readValue().then((value) => store.setState({ isLoaded: true, [field]: value }));
-    return store.subscribe(writeValue);
+    readStoredValue(storage, storageKey).then((value) => {
+      store.setState({ isLoaded: true, [field]: schema.safeParse(value).data ?? initialValue });
+    });
+    return store.subscribe((state, previousState) => {
+      if (previousState.isLoaded) writeCachedValue(storage, storageKey, state[field]);
+    });
   }
 
   return { store, start };

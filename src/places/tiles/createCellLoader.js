@@ -127,5 +127,5 @@ export function createCellLoader({
     cellStore.setState(({ revision }) => ({ cells: new Map(), revision: revision + 1 }));
   }
 
-  return { cellStore, getCell, loadCells, invalidateCell, clearCells };
+  return { cellStore, getCell, restoreCells, loadCells, invalidateCell, clearCells };
 }

@@ -118,6 +118,9 @@ export function createPlaceRepository({
     cellStore: loader.cellStore,
     loadCells: loader.loadCells,
     loadAround,
+    /** Brings the cached cells around `point` into `cellStore` without using the network. */
+    restoreAround: (point, radiusMeters) =>
+      loader.restoreCells(listCellsAround([point], radiusMeters)),
     saveForOffline,
     /** Resolves to when the cells saved around `points` expire, or null unless all are saved. */
     getOfflineExpiry: (points) => getPinnedExpiry(listCellsAround(points, DEFAULT_RADIUS_METERS)),
