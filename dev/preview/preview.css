@@ -1,5 +1,5 @@
-/* Inter resembles the phones' system fonts. Icons set their font inline. */
-[dir='auto']:not([style*='font-family']),
+/* Inter resembles the phones' system fonts. */
+[dir='auto']:not([style*='ionicons'], [style*='material-community']),
 input,
 textarea {
   font-family: Inter, system-ui, sans-serif !important;
@@ -8,6 +8,11 @@ textarea {
 input:focus,
 textarea:focus {
   outline: none;
+}
+
+/* The thumb of a switch is white on a phone, and teal in react-native-web. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: white !important;
 }
 
 * {

@@ -5,6 +5,7 @@ import { MAP_SCREENS } from '../map/screens.js';
 import { SEARCH_SCREENS } from '../map/search/screens.js';
 import { PLACE_SCREENS } from '../places/screens.js';
 import { PROFILE_SCREENS } from '../profile/screens.js';
+import InvitationList from '../sharing/components/InvitationList.js';
 import { SHARING_SCREENS } from '../sharing/screens.js';
 import { SUGGESTION_SCREENS } from '../suggestions/screens.js';
 import { GPX_SCREENS } from '../trips/gpx/screens.js';
@@ -13,7 +14,7 @@ import { SYNC_SCREENS } from '../trips/sync/screens.js';
 
 // Components of a later feature that a screen of an earlier one renders. Passing them here keeps
 // the features free of import cycles.
-const EXTRA_PROPS_BY_ROUTE = { PlaceDetail: { FavouriteButton } };
+const EXTRA_PROPS_BY_ROUTE = { PlaceDetail: { FavouriteButton }, Trips: { InvitationList } };
 
 const ROUTES = [
   ...MAP_SCREENS,

@@ -1,1 +1,0 @@
-export const SCENES = [{ name: 'shell', prepare: (preview) => preview.openTab('Map') }];
