@@ -5,10 +5,11 @@ import { toRegion } from './simulateNativeMap.js';
 
 /** Returns what a traveler can do to the rendered `view`. Each action waits for its target. */
 export function createUserActions(view) {
+  // fireEvent returns the promise of an async handler, for which act() must not wait.
   async function pressByRole(role, name) {
     const elements = await view.findAllByRole(role, { name });
     // An open sheet renders after the screen below it.
-    await act(async () => fireEvent.press(elements.at(-1)));
+    await act(async () => void fireEvent.press(elements.at(-1)));
   }
 
   function getTopmostMap() {
@@ -21,7 +22,7 @@ export function createUserActions(view) {
     openTab: (name) => pressByRole(/^(button|tab)$/, name),
     async pressText(text) {
       const element = await view.findByText(text);
-      await act(async () => fireEvent.press(element));
+      await act(async () => void fireEvent.press(element));
     },
     async typeText(label, text) {
       const input = await view.findByLabelText(label);

@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
+import './loadDecoderAsOnPhone.js';
 
 jest.mock(
   'react-native-safe-area-context',
