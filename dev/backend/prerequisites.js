@@ -17,7 +17,7 @@ export function assertProgramsInstalled(programNames) {
 export function findChromiumPath() {
   const chromiumPath =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map((name) => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!chromiumPath) throw new Error('chromium is not on PATH and CHROMIUM_PATH is not set');
