@@ -1,1 +1,3 @@
-export const GPX_SCREENS = [];
+import ImportGpxScreen from './ImportGpxScreen.js';
+
+export const GPX_SCREENS = [{ name: 'ImportGpx', component: ImportGpxScreen }];
