@@ -75,6 +75,9 @@ const FIELDS_BY_CATEGORY = {
   other: ['hasToilet'],
 };
 
+// A toilet is not asked whether it has a toilet.
+const IMPLIED_FIELD_BY_CATEGORY = { toilet: 'hasToilet', shower: 'hasShower' };
+
 /** Returns the value of `field` in a place or a payload, with the unknown value for an absent one. */
 export function getFieldValue(place, field) {
   return place[field] ?? PLACE_DEFAULTS[field] ?? null;
@@ -92,5 +95,5 @@ export function getEditableFields(place) {
   const applicableFields = [...COMMON_FIELDS, ...categoryFields];
   return DETAIL_FIELDS.filter(
     (field) => applicableFields.includes(field) || isFieldKnown(place, field),
-  );
+  ).filter((field) => field !== IMPLIED_FIELD_BY_CATEGORY[place.category]);
 }

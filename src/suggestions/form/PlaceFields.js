@@ -48,6 +48,14 @@ function moveFieldFirst(fields, firstField) {
   return [...fields.filter(isFirst), ...fields.filter((field) => !isFirst(field))];
 }
 
+/** Returns true when the traveler came from a hosted facility and not from one of its host's facts. */
+function isAboutFacility(subject, requestedField) {
+  const isFacilityField = !requestedField || FACILITY_FIELDS.includes(requestedField);
+  return (
+    Boolean(subject.place) && getFacilityCategory(subject) === subject.category && isFacilityField
+  );
+}
+
 /**
  * The inputs that describe the place. A new place starts with its category and position, followed
  * by `duplicateList`. A correction starts with `requestedField`, the fact that the traveler tapped.
@@ -61,10 +69,11 @@ export default function PlaceFields({ control, subject, requestedField, duplicat
   const facilityFields = isFacilityVisible(subject, { category, hasToilet }) && (
     <FacilityFields control={control} category={facilityCategory} />
   );
-  const isFacilityFirst =
-    Boolean(place) &&
-    facilityCategory === subject.category &&
-    FACILITY_FIELDS.includes(requestedField);
+  const isFacilityFirst = Boolean(facilityFields) && isAboutFacility(subject, requestedField);
+  const fields = moveFieldFirst(
+    getVisibleFields(subject, category),
+    isFacilityFirst ? null : requestedField,
+  );
   const locationFields = (
     <>
       <CategoryField control={control} />
@@ -77,7 +86,7 @@ export default function PlaceFields({ control, subject, requestedField, duplicat
       {!place && locationFields}
       {duplicateList}
       {isFacilityFirst && facilityFields}
-      {moveFieldFirst(getVisibleFields(subject, category), requestedField).map((field) => (
+      {fields.map((field) => (
         <DetailField
           key={field}
           control={control}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash.isequal';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../core/ServicesContext.js';
@@ -32,9 +32,15 @@ export function useSuggestionForm(subject) {
 
   const defaultValues = useMemo(() => createFormValues(subject), [subject]);
   const resolver = useMemo(() => zodResolver(createFormSchema(subject)), [subject]);
-  const { control, handleSubmit, formState } = useForm({ defaultValues, resolver });
+  const { control, handleSubmit, trigger, formState } = useForm({ defaultValues, resolver });
   const values = useWatch({ control });
   const allowLeaving = useUnsavedInputGuard(hasUnsavedInput(subject, values, defaultValues));
+
+  // The form library revalidates only the edited input, but an edit can resolve another's error.
+  const { isSubmitted } = formState;
+  useEffect(() => {
+    if (isSubmitted) trigger();
+  }, [isSubmitted, trigger, values]);
 
   const { runAction, isPending, error } = useAsyncAction(async (request, ignoredPlaceIds) => {
     if (request.kind === 'new') {

@@ -16,9 +16,12 @@ export default function DecisionFooter({ suggestion, canApprove }) {
   const showSnackbar = useSnackbar();
   // The decision names the revision that was on screen when its sheet opened.
   const [draft, setDraft] = useState(null);
+  const [submittedDraft, setSubmittedDraft] = useState(null);
 
   const { runAction, isPending, error } = useAsyncAction(async (decision) => {
+    setSubmittedDraft(draft);
     await suggestionService.reviewSuggestion(draft.suggestion, decision);
+    setDraft(null);
     adapters.haptics.playSuccess();
     showSnackbar({ message: t(`suggestions.status.${decision.status}`) });
     if (navigation.isFocused()) navigation.goBack();
@@ -46,7 +49,8 @@ export default function DecisionFooter({ suggestion, canApprove }) {
       {['approved', 'rejected'].map((status) => (
         <DecisionSheet
           key={status}
-          {...{ status, isPending, error }}
+          {...{ status, isPending }}
+          error={draft === submittedDraft ? error : null}
           isVisible={draft?.status === status}
           onConfirm={runAction}
           onClose={() => setDraft(null)}
