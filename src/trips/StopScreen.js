@@ -19,7 +19,7 @@ import { useErrorSnackbar } from './hooks/useErrorSnackbar.js';
 import { useNearestAmenities } from './hooks/useNearestAmenities.js';
 import { useTrip } from './sync/useTrip.js';
 
-const MAP_HEIGHT_FRACTION = 0.52;
+const MAP_HEIGHT_FRACTION = 0.54;
 
 function StopBrowser({ trip, index, isOverview, navigation }) {
   const styles = useStyles();
@@ -58,17 +58,7 @@ function StopBrowser({ trip, index, isOverview, navigation }) {
         onSelectStop={selectStop}
         onOpenPlace={openPlace}
       />
-      <TopBar>
-        {isEditable && (
-          <IconButton
-            isFloating
-            icon="trash-outline"
-            color="danger"
-            label={t('stop.delete')}
-            onPress={() => deleteStop().catch(showError)}
-          />
-        )}
-      </TopBar>
+      <TopBar />
       {stops.length > 1 && (
         <Row style={[styles.pager, { top: mapHeight - MIN_TOUCH_SIZE - SPACING.md }]}>
           <IconButton
@@ -99,6 +89,7 @@ function StopBrowser({ trip, index, isOverview, navigation }) {
           amenities={amenities}
           onOpenPlace={openPlace}
           onEdit={isEditable ? editStop : undefined}
+          onDelete={isEditable ? () => deleteStop().catch(showError) : undefined}
         />
       </ScrollView>
     </View>

@@ -5,6 +5,7 @@ import { TEST_ACCOUNTS } from '../../seed/accounts.js';
 
 const { traveler, friend, moderator } = TEST_ACCOUNTS;
 const VAN_WEEKEND = 'Alpine van weekend';
+const LONG_PRESS_MS = 1500;
 const LOCATED_DEVICE = { permission: 'granted', position: SAMPLE_TOWN_CENTER };
 const LONG_TEXT_TRIP = {
   title:
@@ -64,6 +65,17 @@ async function openOwnTrip(preview, trip) {
   return { account, tripId };
 }
 
+/** Lifts the stop `name` and holds it over the stop `targetName`. */
+async function dragStop({ page }, name, targetName) {
+  const [from, to] = await Promise.all(
+    [name, targetName].map((text) => page.getByText(text, { exact: true }).boundingBox()),
+  );
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(to.x, to.y, { steps: 20 });
+}
+
 async function openAddToTrip(preview) {
   await openStop(preview, 'Fuel in Lindenfurt');
   await preview.pressText('Nearest toilet');
@@ -93,6 +105,16 @@ const TRIP_SCENES = {
     await openTrip(preview);
     await waitForAmenities(preview);
     await preview.scrollToText('Hochmoos boardwalk');
+  },
+  'trip-drag': async (preview) => {
+    await TRIP_SCENES['trip-scrolled'](preview);
+    await preview.setNetwork('offline');
+    await dragStop(preview, 'Fuel in Lindenfurt', 'Camping Tannwies');
+  },
+  'trip-dropped': async (preview) => {
+    await TRIP_SCENES['trip-drag'](preview);
+    await preview.page.mouse.up();
+    await preview.waitForText('1 pending');
   },
   'trip-editor-role': (preview) => openTrip(preview, 'River trail on foot'),
   'trip-viewer-role': (preview) => openTrip(preview, 'Lindenfurt with kids'),

@@ -16,19 +16,19 @@ export default function ItinerarySummary({ trip, stops, membersText, badge, bann
   const subtitle = [formatTripDates(trip), membersText].filter(Boolean).join(' · ');
   return (
     <View style={styles.summary}>
-      <View style={styles.heading}>
-        <Row isWrapping style={styles.titleRow}>
-          <Text role="heading" variant="screenTitle" style={styles.title}>
+      <Row isWrapping style={styles.heading}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="screenTitle">
             {trip.title}
           </Text>
-          {badge}
-        </Row>
-        {subtitle !== '' && (
-          <Text variant="secondary" color="textMuted">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+          {subtitle !== '' && (
+            <Text variant="secondary" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {badge && <View style={styles.badge}>{badge}</View>}
+      </Row>
       {banner}
       {stops.length > 0 && (
         <Card isList>
@@ -50,7 +50,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopEndRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
-  heading: { gap: 2 },
-  titleRow: { justifyContent: 'space-between', rowGap: SPACING.xs },
-  title: { flexShrink: 1 },
+  heading: { alignItems: 'flex-start', justifyContent: 'space-between', rowGap: SPACING.xs },
+  titles: { flexShrink: 1, gap: 2 },
+  badge: { maxWidth: '100%', paddingTop: 3 },
 }));

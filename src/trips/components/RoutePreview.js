@@ -10,7 +10,7 @@ import { TOP_BAR_HEIGHT } from './TopBar.js';
 
 export const ROUTE_PREVIEW_HEIGHT = 240;
 
-const ROUTE_PADDING = 24;
+const ROUTE_PADDING = 28;
 // The route keeps below the buttons of the top bar.
 const TOP_INSET = TOP_BAR_HEIGHT - ROUTE_PADDING / 2;
 

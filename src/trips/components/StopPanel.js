@@ -8,6 +8,7 @@ import { useNavigateToPoint } from '../../places/hooks/useNavigateToPoint.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
 import CategoryDisc from '../../ui/CategoryDisc.js';
+import IconButton from '../../ui/IconButton.js';
 import ListRow from '../../ui/ListRow.js';
 import Row from '../../ui/Row.js';
 import Tag from '../../ui/Tag.js';
@@ -23,8 +24,16 @@ import StopNumber from './StopNumber.js';
 const NEARBY_ZOOM = 15;
 const DISC_SIZE = 28;
 
-/** Every field of a stop, read-only, and what is near it. `onEdit` is absent for a viewer. */
-export default function StopPanel({ trip, stop, number, amenities, onOpenPlace, onEdit }) {
+/** Every field of a stop, read-only, and what is near it. A viewer gets no `onEdit` or `onDelete`. */
+export default function StopPanel({
+  trip,
+  stop,
+  number,
+  amenities,
+  onOpenPlace,
+  onEdit,
+  onDelete,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
@@ -59,6 +68,14 @@ export default function StopPanel({ trip, stop, number, amenities, onOpenPlace, 
             )}
           </Row>
         </View>
+        {onDelete && (
+          <IconButton
+            icon="trash-outline"
+            color="textMuted"
+            label={t('stop.delete')}
+            onPress={onDelete}
+          />
+        )}
       </Row>
       <Row isWrapping>
         <Button
