@@ -61,12 +61,14 @@ function LeafletMapView({
     [],
   );
 
-  const showCamera = useEffectEvent((leafletMap, { lat, lon, zoom = leafletMap.getZoom() }) => {
-    isGestureRef.current = false;
-    leafletMap.setView(shiftDown(leafletMap, [lat, lon], zoom, centerOffset), zoom, {
-      animate: false,
-    });
-  });
+  const showCamera = useEffectEvent(
+    (leafletMap, { lat, lon, zoom = leafletMap.getZoom() ?? initialCamera.zoom }) => {
+      isGestureRef.current = false;
+      leafletMap.setView(shiftDown(leafletMap, [lat, lon], zoom, centerOffset), zoom, {
+        animate: false,
+      });
+    },
+  );
   const handleEvent = useEffectEvent(({ type, target, latlng }) => {
     if (type === 'click') onPress?.(toPoint(latlng));
     if (type === 'contextmenu') onLongPress?.(toPoint(latlng));
