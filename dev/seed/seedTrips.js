@@ -66,17 +66,12 @@ const TOWN_BREAK = {
   ],
 };
 
-/** A spiral of stops, for trying the timeline and the map at scale. */
+/** A winding route, for trying the timeline and the map at scale. */
 function createLongTour() {
   const stops = Array.from({ length: LONG_TRIP_STOP_COUNT }, (_item, index) => {
-    const [angle, radius] = [index / 25, 800 + index * 30];
-    const dayIndex = Math.floor(index / STOPS_PER_DAY);
-    return [
-      dayIndex,
-      `Checkpoint ${index + 1}`,
-      radius * Math.cos(angle),
-      radius * Math.sin(angle),
-    ];
+    const east = -16_000 + index * 64 + 1500 * Math.sin(index / 17);
+    const north = 5200 * Math.sin(index / 48) + 700 * Math.sin(index / 7);
+    return [Math.floor(index / STOPS_PER_DAY), `Checkpoint ${index + 1}`, east, north];
   });
   const dayCount = LONG_TRIP_STOP_COUNT / STOPS_PER_DAY;
   return { title: 'The 500-checkpoint challenge', startOffset: 120, dayCount, stops };

@@ -45,7 +45,6 @@ export function useNearestAmenities(points) {
     let isCurrent = true;
 
     async function updateAmenities(status) {
-      if (!isCurrent) return;
       const entries = await Promise.all(
         points.map(async (point) => [
           getPointKey(point),
@@ -56,10 +55,14 @@ export function useNearestAmenities(points) {
     }
 
     // What is on the device shows first, since an unreachable server answers only by a timeout.
-    updateAmenities('loading')
-      .then(() => placeRepository.loadAround(points, { radiusMeters: AMENITY_RADIUS_METERS }))
-      .then(updateAmenities)
-      .catch(console.warn);
+    async function loadAmenities() {
+      await updateAmenities('loading');
+      if (!isCurrent) return;
+      const options = { radiusMeters: AMENITY_RADIUS_METERS };
+      await updateAmenities(await placeRepository.loadAround(points, options));
+    }
+
+    loadAmenities().catch(console.warn);
     return () => {
       isCurrent = false;
     };
