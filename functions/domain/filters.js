@@ -50,6 +50,8 @@ function testToilet(place, _facility, conditions) {
 }
 
 const TRAIT_TESTS = {
+  // It depends on the time, so `matchOpenStatus` decides it.
+  open_now: () => VERDICT.match,
   free: (_place, facility) => getVerdict(facility.fee, ['no']),
   wheelchair: (_place, facility) => getVerdict(facility.wheelchair, ['yes']),
   public: (_place, facility) => getVerdict(facility.access, ['public']),
@@ -59,11 +61,12 @@ const TRAIT_TESTS = {
 };
 
 function testFacility(place, category, conditions) {
+  if (conditions.length === 0) return VERDICT.match;
   const facility = getFacility(place, category);
-  const verdicts = conditions
-    .filter((condition) => condition in TRAIT_TESTS)
-    .map((condition) => TRAIT_TESTS[condition](place, facility, conditions));
-  return Math.min(VERDICT.match, ...verdicts);
+  return conditions.reduce(
+    (verdict, condition) => Math.min(verdict, TRAIT_TESTS[condition](place, facility, conditions)),
+    VERDICT.match,
+  );
 }
 
 /**
@@ -72,11 +75,11 @@ function testFacility(place, category, conditions) {
  */
 export function matchTraits(place, { categories, conditions }) {
   let best = { verdict: VERDICT.mismatch, category: null };
-  for (const category of place.categories) {
-    if (categories.length > 0 && !categories.includes(category)) continue;
+  place.categories.forEach((category) => {
+    if (categories.length > 0 && !categories.includes(category)) return;
     const verdict = testFacility(place, category, conditions);
     if (verdict > best.verdict) best = { verdict, category };
-  }
+  });
   return best;
 }
 

@@ -28,7 +28,7 @@ export function unprojectLat(y) {
 }
 
 /** Returns the longitude that equals `lon` and is within 180° of `referenceLon`. */
-export function unwrapLongitude(lon, referenceLon) {
+function unwrapLongitude(lon, referenceLon) {
   return lon + 360 * Math.round((referenceLon - lon) / 360);
 }
 

@@ -25,7 +25,7 @@ export default function AmenityMap({ navigation, route }) {
   const [filters] = useFilters();
   const { position, requestPosition } = useDevicePosition();
   const { size, viewSize, ...layout } = useMapLayout();
-  const { mapRef, camera, searchCamera, handleCameraChange, moveCamera, showPoint } =
+  const { mapRef, camera, searchCamera, hasMoved, handleCameraChange, moveCamera, showPoint } =
     useMapCamera();
   const { selection, selectPlace, selectPin, clearSelection } = usePinSelection({
     camera,
@@ -38,7 +38,7 @@ export default function AmenityMap({ navigation, route }) {
   const load = useViewCells(camera, size);
   const placeIndex = usePlaceIndex(filters);
   useMapRouteParams(route.params, { moveCamera, selectPlace, clearSelection });
-  useOpeningCamera({ searchCamera, moveCamera, hasFocusParam: Boolean(route.params?.focus) });
+  useOpeningCamera({ camera, moveCamera, isSkipped: hasMoved || Boolean(route.params?.focus) });
 
   const viewBounds = useMemo(
     () => (camera.zoom < MIN_PLACE_ZOOM ? null : getViewBounds(camera, viewSize)),

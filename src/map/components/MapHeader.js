@@ -5,6 +5,9 @@ import Banner from '../../ui/Banner.js';
 import { FLOATING_SHADOW, SPACING } from '../../ui/theme/tokens.js';
 import CategoryChips from './CategoryChips.js';
 import SearchField from './SearchField.js';
+import TopScrim from './TopScrim.js';
+
+const SCRIM_HEIGHT = 140;
 
 /**
  * What floats at the top of the map: search, chips, the offline banner and the notices in
@@ -14,7 +17,8 @@ export default function MapHeader({ isCompact, isOffline, onOpenSearch, onOpenFi
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { top: top + SPACING.sm }]}>
+    <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
+      <TopScrim height={top + (isCompact ? SPACING.lg : SCRIM_HEIGHT)} />
       <View style={[styles.controls, isCompact && styles.hidden]}>
         <SearchField onPress={onOpenSearch} />
         <CategoryChips onOpenFilters={onOpenFilters} />
@@ -35,7 +39,7 @@ export default function MapHeader({ isCompact, isOffline, onOpenSearch, onOpenFi
 }
 
 const styles = StyleSheet.create({
-  header: { position: 'absolute', start: 0, end: 0, pointerEvents: 'box-none' },
+  header: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
   controls: { pointerEvents: 'box-none' },
   hidden: { display: 'none' },
   notices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },

@@ -11,8 +11,7 @@ import { useFilters } from '../hooks/useFilters.js';
 import { RESTING_LIST_INDEX } from '../hooks/useMapLayout.js';
 import { useNearestPlaces } from '../hooks/useNearestPlaces.js';
 import { getMatchPlace } from '../services/createPlaceIndex.js';
-import { isWorldView, MIN_PLACE_ZOOM } from '../services/viewCells.js';
-import { getViewBounds, isPointInBounds } from '../viewport.js';
+import { isPointCovered, isWorldView, MIN_PLACE_ZOOM } from '../services/viewCells.js';
 import HiddenPlacesNote from './HiddenPlacesNote.js';
 import ListMessage from './ListMessage.js';
 import MapSheet from './MapSheet.js';
@@ -83,14 +82,16 @@ function NearestResults({ nearest, load, onSelect, onSuggest }) {
   );
 }
 
-/** Returns the traveler's position while it is on the screen, and otherwise the map's centre. */
-function getListOrigin(position, searchCamera, size) {
-  return position && isPointInBounds(position, getViewBounds(searchCamera, size))
-    ? position
-    : searchCamera;
+/** A category is searched at any zoom, unless nothing says where on Earth. */
+function canListPlaces({ filters, searchCamera, isFromMapCenter }) {
+  if (filters.categories.length === 0) return searchCamera.zoom >= MIN_PLACE_ZOOM;
+  return !isFromMapCenter || !isWorldView(searchCamera);
 }
 
-/** Lists the nearest matches. For a screen reader it takes the place of the map. */
+/**
+ * Lists the matches nearest to the traveler, or to the map's centre once the map has left them.
+ * For a screen reader it takes the place of the map.
+ */
 export default function NearestSheet({
   placeIndex,
   searchCamera,
@@ -105,12 +106,9 @@ export default function NearestSheet({
   const { t } = useTranslation();
   const [filters] = useFilters();
   const { position, status } = useDevicePosition();
-  const origin = getListOrigin(position, searchCamera, size);
+  const origin = position && isPointCovered(position, searchCamera, size) ? position : searchCamera;
   const isFromMapCenter = origin !== position;
-  const hasList =
-    filters.categories.length > 0
-      ? !(isFromMapCenter && isWorldView(searchCamera))
-      : searchCamera.zoom >= MIN_PLACE_ZOOM;
+  const hasList = canListPlaces({ filters, searchCamera, isFromMapCenter });
   const nearest = useNearestPlaces({
     placeIndex,
     origin,

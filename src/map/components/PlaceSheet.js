@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import FavouriteButton from '../../favourites/components/FavouriteButton.js';
 import PlaceDetails from '../../places/components/PlaceDetails.js';
+import { usePlaceTitle } from '../../places/hooks/usePlaceTitle.js';
 import IconButton from '../../ui/IconButton.js';
 import Row from '../../ui/Row.js';
 import Text from '../../ui/Text.js';
@@ -12,6 +14,15 @@ import MatchList from './MatchList.js';
 export default function PlaceSheet({ selection, onSelect, onClose, ...sheetProps }) {
   const { t } = useTranslation();
   const [{ place, category }] = selection;
+  const placeTitle = usePlaceTitle(place, category);
+  const title =
+    selection.length === 1 ? placeTitle : t('map.sheet.placesHere', { count: selection.length });
+
+  // The sheet is no new screen, so a screen reader would not notice it.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <MapSheet scrollKey={`${place.id}/${selection.length}`} onClose={onClose} {...sheetProps}>
       {selection.length === 1 ? (
@@ -26,7 +37,7 @@ export default function PlaceSheet({ selection, onSelect, onClose, ...sheetProps
         <>
           <Row>
             <Text role="heading" variant="sheetTitle" style={styles.title}>
-              {t('map.sheet.placesHere', { count: selection.length })}
+              {title}
             </Text>
             <IconButton
               icon="close"

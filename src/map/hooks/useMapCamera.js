@@ -3,47 +3,59 @@ import { useStore } from 'zustand';
 import { useServices } from '../../core/ServicesContext.js';
 import { MIN_PLACE_ZOOM } from '../services/viewCells.js';
 
-const MIN_PREVIEW_ZOOM = 14;
+const PLACE_PREVIEW_ZOOM = 14;
 
 /**
- * `camera` is where the map stands. `searchCamera` is where the traveler last took it: showing a
- * selected place does not change it, so the nearest list is the same when the sheet closes.
+ * `camera` is where the map stands. `searchCamera` equals it, except after `showPoint`: showing a
+ * selected place leaves it behind, so that the nearest list is the same when the sheet closes.
+ * `hasMoved` is true once a gesture or one of the functions has moved the map.
  */
 export function useMapCamera() {
   const { mapViewStore } = useServices();
   const mapRef = useRef(null);
   const camera = useStore(mapViewStore, (state) => state.camera);
-  const [searchCamera, setSearchCamera] = useState(camera);
+  const [heldCamera, setHeldCamera] = useState(null);
+  const [hasMoved, setHasMoved] = useState(false);
 
   function handleCameraChange(nextCamera, { isGesture }) {
     mapViewStore.setState({ camera: nextCamera });
-    if (isGesture) setSearchCamera(nextCamera);
+    if (!isGesture) return;
+    setHeldCamera(null);
+    setHasMoved(true);
   }
 
   // Storing the target at once starts the load while the map is still moving.
   const setCamera = useCallback(
     ({ lat, lon, zoom }) => {
-      mapRef.current.moveCamera({ lat, lon, zoom });
+      mapRef.current?.moveCamera({ lat, lon, zoom });
       mapViewStore.setState({ camera: { lat, lon, zoom } });
+      setHasMoved(true);
     },
     [mapViewStore],
   );
 
-  const moveCamera = useCallback(
-    (target) => {
-      setCamera(target);
-      setSearchCamera(mapViewStore.getState().camera);
-    },
-    [mapViewStore, setCamera],
-  );
+  function moveCamera(target) {
+    setHeldCamera(null);
+    setCamera(target);
+  }
 
   const showPoint = useCallback(
     ({ lat, lon }) => {
-      const { zoom } = mapViewStore.getState().camera;
-      setCamera({ lat, lon, zoom: zoom < MIN_PLACE_ZOOM ? MIN_PREVIEW_ZOOM : zoom });
+      const currentCamera = mapViewStore.getState().camera;
+      const { zoom } = currentCamera;
+      setHeldCamera((held) => held ?? currentCamera);
+      setCamera({ lat, lon, zoom: zoom < MIN_PLACE_ZOOM ? PLACE_PREVIEW_ZOOM : zoom });
     },
     [mapViewStore, setCamera],
   );
 
-  return { mapRef, camera, searchCamera, handleCameraChange, moveCamera, showPoint };
+  return {
+    mapRef,
+    camera,
+    searchCamera: heldCamera ?? camera,
+    hasMoved,
+    handleCameraChange,
+    moveCamera,
+    showPoint,
+  };
 }

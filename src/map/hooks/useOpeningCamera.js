@@ -8,23 +8,22 @@ const DENIED_STATUSES = ['denied', 'blocked'];
 const PENDING_STATUSES = ['checking', 'locating'];
 
 /**
- * The map opens where it was left. Once the location status is known, and unless the traveler has
- * moved on, it goes to the last search when location is denied, or leaves the world view for the
+ * The map opens where it was left. Once the location status is first known, and unless `isSkipped`
+ * by then, it goes to the last search when location is denied, or leaves the world view for the
  * device's position.
  */
-export function useOpeningCamera({ searchCamera, moveCamera, hasFocusParam }) {
+export function useOpeningCamera({ camera, moveCamera, isSkipped }) {
   const { searchHistoryStore } = useServices();
   const { status, position } = useDevicePosition();
-  const openingCameraRef = useRef(searchCamera);
+  const isChosenRef = useRef(false);
   const isStatusKnown = !PENDING_STATUSES.includes(status);
 
   const chooseCamera = useEffectEvent(() => {
-    const isUnmoved = openingCameraRef.current === searchCamera && !hasFocusParam;
-    openingCameraRef.current = null;
-    if (!isUnmoved) return;
+    if (isSkipped || isChosenRef.current) return;
+    isChosenRef.current = true;
     const [lastSearch] = searchHistoryStore.getState().entries;
     if (DENIED_STATUSES.includes(status) && lastSearch) moveCamera(getResultCamera(lastSearch));
-    else if (position && isWorldView(searchCamera)) moveCamera({ ...position, zoom: NEAR_ME_ZOOM });
+    else if (position && isWorldView(camera)) moveCamera({ ...position, zoom: NEAR_ME_ZOOM });
   });
 
   useEffect(() => {

@@ -28,7 +28,9 @@ const CATEGORY_RANKS = Object.fromEntries(CATEGORIES.map((category, index) => [c
 
 function countByCategory(matches) {
   const counts = {};
-  for (const { category } of matches) counts[category] = (counts[category] ?? 0) + 1;
+  matches.forEach(({ category }) => {
+    counts[category] = (counts[category] ?? 0) + 1;
+  });
   return counts;
 }
 
@@ -52,7 +54,9 @@ function createBucket(placeIndex, { row, column, gridSize }) {
   });
   if (matches.length === 0) return null;
   const [category, secondCategory = null] = rankCategories(matches);
-  const candidates = matches.filter((match) => match.category === category);
+  const candidates = secondCategory
+    ? matches.filter((match) => match.category === category)
+    : matches;
   const match = candidates[candidates.length >> 1];
   return {
     // The pin's position inside the bucket, from 0 to 1.
@@ -80,16 +84,26 @@ function joinPins(pin, other) {
   };
 }
 
+function findSpotNear(spots, { x, y }, maxDistance) {
+  const maxSquare = maxDistance * maxDistance;
+  for (let index = 0; index < spots.length; index += 1) {
+    const xDelta = spots[index].x - x;
+    const yDelta = spots[index].y - y;
+    if (xDelta * xDelta + yDelta * yDelta < maxSquare) return spots[index];
+  }
+  return null;
+}
+
 /** `spots` are `{ x, y, rank, pin }` in bucket units. */
 function joinOverlappingPins(spots, minDistance) {
   const keptSpots = [];
-  for (const spot of spots.sort((a, b) => a.rank - b.rank)) {
-    const overlapped = keptSpots.find(
-      ({ x, y }) => (x - spot.x) ** 2 + (y - spot.y) ** 2 < minDistance ** 2,
-    );
-    if (overlapped) overlapped.pin = joinPins(overlapped.pin, spot.pin);
-    else keptSpots.push(spot);
-  }
+  spots
+    .sort((a, b) => a.rank - b.rank)
+    .forEach((spot) => {
+      const overlapped = findSpotNear(keptSpots, spot, minDistance);
+      if (overlapped) overlapped.pin = joinPins(overlapped.pin, spot.pin);
+      else keptSpots.push(spot);
+    });
   return keptSpots.map((spot) => spot.pin);
 }
 

@@ -1,5 +1,4 @@
 import { getEntryPlace } from '../../../functions/domain/tiles.js';
-import { unwrapLongitude } from '../viewport.js';
 import { createCellMatcher } from './matchCell.js';
 
 /** Returns the index of the first of `points`, which are ordered by latitude, at or north of `lat`. */
@@ -14,23 +13,21 @@ function findLatIndex(points, lat) {
   return low;
 }
 
-/** Returns the longitudes of `bounds` on the side of the antimeridian where `cell` lies. */
-function alignLongitudes({ west, east }, cell) {
-  const offset = unwrapLongitude(west, cell.bounds.west) - west;
-  return { west: west + offset, east: east + offset };
+/** Returns `bounds` and, when they cross the antimeridian, their copy on the other side. */
+function listWrappedBounds(bounds) {
+  const shiftBounds = (offset) => ({
+    ...bounds,
+    west: bounds.west + offset,
+    east: bounds.east + offset,
+  });
+  if (bounds.west < -180) return [bounds, shiftBounds(360)];
+  return bounds.east > 180 ? [bounds, shiftBounds(-360)] : [bounds];
 }
 
-function isCellInBounds(cell, bounds) {
-  if (cell.bounds.north < bounds.south || cell.bounds.south > bounds.north) return false;
-  const { west, east } = alignLongitudes(bounds, cell);
-  return cell.bounds.east >= west && cell.bounds.west <= east;
-}
-
-function selectInBounds(points, cell, bounds) {
-  const { west, east } = alignLongitudes(bounds, cell);
-  const band = points.slice(findLatIndex(points, bounds.south), findLatIndex(points, bounds.north));
-  if (west <= cell.bounds.west && east > cell.bounds.east) return band;
-  return band.filter((point) => point.lon >= west && point.lon < east);
+function selectInBounds(points, cellBounds, { south, west, north, east }) {
+  const band = points.slice(findLatIndex(points, south), findLatIndex(points, north));
+  if (west <= cellBounds.west && east > cellBounds.east) return band;
+  return band.filter(({ lon }) => lon >= west && lon < east);
 }
 
 /** Returns the complete place of a `Match`. */
@@ -46,9 +43,18 @@ export function createPlaceIndex(cellsByGeohash, filters, nowMs) {
   const matchCell = createCellMatcher(filters, nowMs);
   const populatedCells = [...cellsByGeohash.values()].filter((cell) => cell.entries.length > 0);
 
-  function listInBounds(bounds, getPoints) {
-    const cells = populatedCells.filter((cell) => isCellInBounds(cell, bounds));
-    return [].concat(...cells.map((cell) => selectInBounds(getPoints(cell), cell, bounds)));
+  function listInBounds(unwrappedBounds, getPoints) {
+    const pointLists = [];
+    listWrappedBounds(unwrappedBounds).forEach((bounds) => {
+      const { south, west, north, east } = bounds;
+      populatedCells.forEach((cell) => {
+        const area = cell.bounds;
+        if (area.north < south || area.south > north || area.east < west || area.west > east)
+          return;
+        pointLists.push(selectInBounds(getPoints(cell), area, bounds));
+      });
+    });
+    return [].concat(...pointLists);
   }
 
   const listMatches = (bounds) => listInBounds(bounds, (cell) => matchCell(cell).matches);

@@ -9,25 +9,40 @@ import { getOpenStatus } from '../../../functions/domain/openState.js';
  * @typedef {{lat: number, lon: number, category: string, entry?: object, place?: object}} Match
  */
 
-const RESULTS_PER_CELL = 4;
-const resultsByEntries = new WeakMap();
-const categoryIndexesByEntries = new WeakMap();
+// Loops over places use forEach: without a JIT compiler, for...of costs several times as much.
+
+const RESULTS_PER_CELL = 8;
+const memosByEntries = new WeakMap();
+
+function getMemo(entries) {
+  if (!memosByEntries.has(entries))
+    memosByEntries.set(entries, { results: createBoundedCache(RESULTS_PER_CELL) });
+  return memosByEntries.get(entries);
+}
 
 function indexByCategory(entries) {
   const entriesByCategory = {};
-  for (const entry of entries) {
-    for (const category of entry.traits.categories)
-      (entriesByCategory[category] ??= []).push(entry);
-  }
+  entries.forEach((entry) => {
+    const { categories } = entry.traits;
+    for (let index = 0; index < categories.length; index += 1)
+      (entriesByCategory[categories[index]] ??= []).push(entry);
+  });
   return entriesByCategory;
 }
 
-/** Narrows `entries` for the common case of one chosen chip. */
-function listCandidates(entries, categories) {
-  if (categories.length !== 1) return entries;
-  if (!categoryIndexesByEntries.has(entries))
-    categoryIndexesByEntries.set(entries, indexByCategory(entries));
-  return categoryIndexesByEntries.get(entries)[categories[0]] ?? [];
+/** Matches without a test of each place, for the common cases of no filter or one chip. */
+function matchCategory(entries, category) {
+  const memo = getMemo(entries);
+  const candidates = category
+    ? ((memo.entriesByCategory ??= indexByCategory(entries))[category] ?? [])
+    : entries;
+  const matches = candidates.map((entry) => ({
+    lat: entry.lat,
+    lon: entry.lon,
+    category: category ?? entry.traits.categories[0],
+    entry,
+  }));
+  return { matches, unknownEntries: [] };
 }
 
 function matchEntries(entries, filters, instant) {
@@ -43,20 +58,20 @@ function matchEntries(entries, filters, instant) {
     return hoursVerdicts.get(hours);
   }
 
-  for (const entry of listCandidates(entries, filters.categories)) {
+  entries.forEach((entry) => {
     let result = traitResults.get(entry.traits);
     if (!result) {
       result = matchTraits(entry.traits, filters);
       traitResults.set(entry.traits, result);
     }
-    if (result.verdict === VERDICT.mismatch) continue;
+    if (result.verdict === VERDICT.mismatch) return;
     const verdict = needsOpenStatus
       ? Math.min(result.verdict, getHoursVerdict(entry.hours))
       : result.verdict;
     if (verdict === VERDICT.match)
       matches.push({ lat: entry.lat, lon: entry.lon, category: result.category, entry });
     else if (verdict === VERDICT.unknown) unknownEntries.push(entry);
-  }
+  });
   return { matches, unknownEntries };
 }
 
@@ -65,13 +80,18 @@ function matchEntries(entries, filters, instant) {
  * `unknownEntries` are hidden only for lack of data. A cell remembers its last few results.
  */
 export function createCellMatcher(filters, nowMs) {
-  const cacheKey = JSON.stringify([filters, filters.conditions.includes('open_now') && nowMs]);
+  const { categories, conditions } = filters;
+  const cacheKey = JSON.stringify([filters, conditions.includes('open_now') && nowMs]);
   const instant = new Date(nowMs);
   return function matchCell({ entries }) {
-    if (!resultsByEntries.has(entries))
-      resultsByEntries.set(entries, createBoundedCache(RESULTS_PER_CELL));
-    return resultsByEntries
-      .get(entries)
-      .getOrCompute(cacheKey, () => matchEntries(entries, filters, instant));
+    const memo = getMemo(entries);
+    // Clearing the filters is the largest result and the most frequent, so it is always kept.
+    if (categories.length + conditions.length === 0)
+      return (memo.unfiltered ??= matchCategory(entries));
+    return memo.results.getOrCompute(cacheKey, () =>
+      categories.length === 1 && conditions.length === 0
+        ? matchCategory(entries, categories[0])
+        : matchEntries(entries, filters, instant),
+    );
   };
 }
