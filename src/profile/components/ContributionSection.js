@@ -15,20 +15,20 @@ export default function ContributionSection({ user }) {
       <Card isList>
         <ListRow
           icon="add-circle-outline"
-          title={t('profile.suggestPlace')}
+          title={t('suggestions.form.newTitle')}
           onPress={() => requireAccount(() => navigation.navigate('SuggestPlace', {}))}
         />
         {user && (
           <ListRow
             icon="chatbox-ellipses-outline"
-            title={t('profile.mySuggestions')}
+            title={t('suggestions.mine.title')}
             onPress={() => navigation.navigate('MySuggestions')}
           />
         )}
         {user?.isModerator && (
           <ListRow
             icon="shield-checkmark-outline"
-            title={t('profile.reviewQueue')}
+            title={t('suggestions.review.title')}
             onPress={() => navigation.navigate('ReviewQueue')}
           />
         )}
