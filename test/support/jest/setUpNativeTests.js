@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, UIManager } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import './loadDecoderAsOnPhone.js';
 
@@ -12,6 +12,10 @@ jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({
   default: {},
 }));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./SimulatedModal.js'));
+
+// The iOS build links the Google Maps SDK, without which react-native-maps has no marker.
+const { hasViewManagerConfig } = UIManager;
+UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap' || hasViewManagerConfig(name);
 
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
