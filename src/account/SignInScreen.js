@@ -15,6 +15,7 @@ import { useAsyncAction } from '../core/useAsyncAction.js';
 import Button from '../ui/Button.js';
 import Screen from '../ui/Screen.js';
 import SegmentedControl from '../ui/SegmentedControl.js';
+import { useUnsavedInputGuard } from '../ui/useUnsavedInputGuard.js';
 import AccountIntro from './components/AccountIntro.js';
 import DisplayNameField from './components/DisplayNameField.js';
 import EmailField from './components/EmailField.js';
@@ -30,9 +31,8 @@ const signUpResolver = zodResolver(
 );
 
 /** Closes the screen when a session begins, and then runs the action that led the guest here. */
-function useCompletionOnSignIn(navigation) {
+function useCompletionOnSignIn(navigation, isSignedIn) {
   const { deferredActionStore } = useServices();
-  const isSignedIn = useSession().status === 'signedIn';
   const isFocused = useIsFocused();
   const [deferredAction] = useState(() => deferredActionStore.getState().action);
 
@@ -50,13 +50,15 @@ export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { accountService } = useServices();
   const [isSignUp, setIsSignUp] = useState(route.params?.isSignUp ?? false);
-  const { control, clearErrors, getValues, handleSubmit, setFocus } = useForm({
+  const { control, clearErrors, formState, getValues, handleSubmit, setFocus } = useForm({
     resolver: isSignUp ? signUpResolver : signInResolver,
     defaultValues: { displayName: '', email: '', password: '' },
   });
   const signIn = useAsyncAction(accountService.signIn);
   const signUp = useAsyncAction(accountService.signUp);
-  useCompletionOnSignIn(navigation);
+  const isSignedIn = useSession().status === 'signedIn';
+  useUnsavedInputGuard(formState.isDirty && isSignUp && !isSignedIn);
+  useCompletionOnSignIn(navigation, isSignedIn);
 
   const { error, isPending, runAction } = isSignUp ? signUp : signIn;
   const submitForm = handleSubmit((values) => isPending || runAction(values));

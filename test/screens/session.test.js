@@ -6,7 +6,8 @@ import { listStorageKeys, readProfile, seedFavourites, submitSignIn } from '../s
 import { createAccount } from '../support/clients.js';
 import { createPlace } from '../support/createPlace.js';
 import { launchApp } from '../support/launchApp.js';
-import { seedTrip } from '../support/trips.js';
+import { editStopNote, launchOnTrip } from '../support/sync/tripActions.js';
+import { readStoredTrip, seedTrip } from '../support/trips.js';
 
 const GUEST_TITLE = 'Take your places with you';
 
@@ -53,7 +54,10 @@ test('a granted role shows without signing out', async () => {
 describe('signing out', () => {
   test('leaves nothing of the account in storage', async () => {
     const { account, app } = await launchWithFavourite();
-    await seedTrip(account);
+    await seedTrip(account, { title: 'Lake weekend' });
+    await app.openTab('Trips');
+    await app.findByText('Lake weekend');
+    await app.openTab('Profile');
     const { storage } = app.adapters;
 
     await app.pressButton('Sign out');
@@ -80,16 +84,24 @@ describe('signing out', () => {
     expect(await app.findByText('Save places from the map')).toBeTruthy();
   });
 
-  test('with unsynced changes warns first, and cancelling keeps them', async () => {
-    const { account, app } = await launchWithFavourite();
-    await changeUnitsOffline(app);
+  test('with a queued trip edit warns first, and cancelling keeps the edit', async () => {
+    const account = await createAccount();
+    const { tripId } = await seedTrip(account, { stops: [{ name: 'Harbour' }] });
+    const app = await launchOnTrip(account);
+    await app.setNetwork('offline');
+    await editStopNote(app, 'Harbour', 'Gate code 12');
+    await app.findByRole('button', { name: '1 pending' });
+    await app.pressButton('Back');
+    await app.openTab('Profile');
 
     await app.pressButton('Sign out');
     const dialog = await app.answerDialog('Cancel');
 
     expect(dialog.message).toMatch(/^1 change has not synced/);
     await app.setNetwork('online');
-    await waitFor(async () => expect((await readProfile(account)).units).toBe('mi'));
+    await waitFor(async () =>
+      expect((await readStoredTrip(tripId)).stops[0].note).toBe('Gate code 12'),
+    );
   });
 });
 

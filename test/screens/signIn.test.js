@@ -136,6 +136,17 @@ describe('signing up', () => {
     }
   });
 
+  test('asks before typed input is discarded', async () => {
+    const app = await openProfile();
+    await app.pressButton('Create account');
+    await app.typeText('Name', 'New Traveler');
+
+    await app.pressButton('Back');
+    await app.answerDialog('Keep editing');
+
+    expect(app.getByLabelText('Name')).toHaveDisplayValue('New Traveler');
+  });
+
   test('explains that an address already has an account', async () => {
     const { email } = await createAccount();
     const app = await openProfile();
