@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { invitationSchema, MEMBER_ROLES } from '../../functions/domain/sharing.js';
+import EmailField from '../account/components/EmailField.js';
 import { getErrorMessage } from '../core/errors.js';
 import { useIsConnected } from '../core/useIsConnected.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
-import FormTextField from '../ui/FormTextField.js';
 import RadioRow from '../ui/RadioRow.js';
 import Screen from '../ui/Screen.js';
 import Section from '../ui/Section.js';
@@ -50,16 +50,13 @@ export default function InviteMemberScreen({ navigation, route }) {
       }
     >
       <NeedsConnectionBanner />
-      <FormTextField
+      <EmailField
         control={control}
-        name="email"
-        label={t('account.email')}
         hint={t('sharing.invite.hint')}
-        getErrorText={({ type, message }) => (type === 'server' ? message : t(message))}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
+        getErrorText={({ type, message }) =>
+          type === 'server' ? message : t('account.validation.emailInvalid')
+        }
+        textContentType="emailAddress"
         autoFocus
         returnKeyType="send"
         onSubmitEditing={canSubmit ? submitInvitation : undefined}

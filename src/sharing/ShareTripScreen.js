@@ -8,6 +8,7 @@ import Skeleton from '../ui/Skeleton.js';
 import MemberSharing from './components/MemberSharing.js';
 import NeedsConnectionState from './components/NeedsConnectionState.js';
 import OwnerSharing from './components/OwnerSharing.js';
+import TripHeading from './components/TripHeading.js';
 
 export default function ShareTripScreen({ route }) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export default function ShareTripScreen({ route }) {
 
   return (
     <Screen title={isOwner ? t('sharing.title') : t('sharing.people.title')}>
+      {trip && <TripHeading trip={trip} />}
       {renderContent()}
     </Screen>
   );
