@@ -30,7 +30,7 @@ function createScene(name, { query, network, expectedText, hasHistory }) {
 }
 
 export const SCENES = [
-  createScene('first-use', { query: '', expectedText: 'Show on the map' }),
+  createScene('first-use', { query: '', expectedText: 'Show on map' }),
   createScene('recent', { query: '', hasHistory: true, expectedText: 'Recent' }),
   createScene('loading', { query: 'linden', network: 'stalled' }),
   createScene('results', { query: 'linden', expectedText: 'Lindenfurt' }),

@@ -7,7 +7,7 @@ export default function CategoryShortcuts({ categories, onSelect }) {
   const { t } = useTranslation();
   if (categories.length === 0) return null;
   return (
-    <Section title={t('search.showOnMap')}>
+    <Section title={t('place.showOnMap')}>
       <Row isWrapping>
         {categories.map((category) => (
           <Chip
