@@ -24,6 +24,10 @@ export function createSyncOracle() {
     });
   }
 
+  function getSeenVersion(deviceIndex, operation) {
+    return getEntry(deviceIndex, operation).seenVersion;
+  }
+
   function recordResolution(deviceIndex, operation) {
     getEntry(deviceIndex, operation).isResolved = true;
   }
@@ -94,5 +98,12 @@ export function createSyncOracle() {
     }
   }
 
-  return { recordOperation, recordResolution, recordOutcome, assertServerState, assertNothingLost };
+  return {
+    getSeenVersion,
+    recordOperation,
+    recordResolution,
+    recordOutcome,
+    assertServerState,
+    assertNothingLost,
+  };
 }

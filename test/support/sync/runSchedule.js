@@ -61,20 +61,22 @@ async function createSimulation() {
   return { server, oracle, delayedDeliveries, nodes, tripId };
 }
 
-/** Runs `action(device, trip)` and tells the oracle about the operations that it queued. */
-async function recordAction({ nodes, oracle, tripId }, deviceIndex, action) {
+/**
+ * Runs `action(device, trip)` and tells the oracle about the operations that it queued. Unless
+ * `seenVersions` says otherwise, the traveler saw each row as the device showed it.
+ */
+async function recordAction({ nodes, oracle, tripId }, deviceIndex, action, seenVersions = []) {
   const { device } = nodes[deviceIndex];
   const trip = device.getTrip(tripId);
   const previousOperations = device.getOperations();
   await action(device, trip);
-  for (const operation of device.getOperations()) {
-    if (previousOperations.includes(operation)) continue;
-    oracle.recordOperation(
-      deviceIndex,
-      operation,
-      trip.stopsById[operation.entityId]?.version ?? 0,
-    );
-  }
+  const addedOperations = device
+    .getOperations()
+    .filter((operation) => !previousOperations.includes(operation));
+  addedOperations.forEach((operation, index) => {
+    const shownVersion = trip.stopsById[operation.entityId]?.version ?? 0;
+    oracle.recordOperation(deviceIndex, operation, seenVersions[index] ?? shownVersion);
+  });
 }
 
 async function runEdit(simulation, { deviceIndex, editName, choice }, value) {
@@ -91,12 +93,19 @@ async function runEdit(simulation, { deviceIndex, editName, choice }, value) {
 }
 
 async function resolveConflict(simulation, { deviceIndex, choice, shouldReapply }) {
-  await recordAction(simulation, deviceIndex, async (device) => {
-    const conflict = pickItem(device.getConflicts(), choice);
-    if (!conflict) return;
-    await (shouldReapply ? device.reapplyConflict(conflict) : device.discardConflict(conflict));
-    conflict.operations.forEach((item) => simulation.oracle.recordResolution(deviceIndex, item));
-  });
+  const { nodes, oracle } = simulation;
+  const conflict = pickItem(nodes[deviceIndex].device.getConflicts(), choice);
+  if (!conflict) return;
+  // A retry after a demotion does not show the row again, so the traveler has seen nothing new.
+  const retriedOperations = conflict.reason === 'read-only' ? conflict.operations : [];
+  await recordAction(
+    simulation,
+    deviceIndex,
+    (device) =>
+      shouldReapply ? device.reapplyConflict(conflict) : device.discardConflict(conflict),
+    retriedOperations.map((operation) => oracle.getSeenVersion(deviceIndex, operation)),
+  );
+  conflict.operations.forEach((operation) => oracle.recordResolution(deviceIndex, operation));
 }
 
 async function runUntilCrash({ nodes }, { deviceIndex, keyCount }, action) {
