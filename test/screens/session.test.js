@@ -44,7 +44,7 @@ test.each(['offline', 'stalled'])(
 
 test('a granted role shows without signing out', async () => {
   const { account, app } = await launchWithFavourite();
-  expect(app.queryByText('Review queue')).toBeNull();
+  expect(app.queryByText('Review queue')).not.toBeOnTheScreen();
 
   await grantModeratorRole(account.email);
 

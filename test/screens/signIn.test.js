@@ -120,7 +120,9 @@ describe('signing up', () => {
     await applyActionCode(createGuestClient().auth, oobCode);
     await app.setIsActive(true);
 
-    await waitFor(() => expect(app.queryByText('Confirm your email address')).toBeNull());
+    await waitFor(() =>
+      expect(app.queryByText('Confirm your email address')).not.toBeOnTheScreen(),
+    );
   });
 
   test('shows each invalid field its own error', async () => {

@@ -29,3 +29,9 @@ console.error = (message, ...details) => {
   if (!/not wrapped in act|not configured to support act/.test(String(message)))
     logError(message, ...details);
 };
+
+// The bottom sheet looks up a native view, and the test renderer has none.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!/find the scrollable node handle id/.test(String(message))) logWarning(message, ...details);
+};
