@@ -1,23 +1,23 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
+import { compilePlace } from '../../functions/catalogue/compilePlace.js';
 import { getOsmPlaceId } from '../../functions/domain/placeId.js';
 import { getInteriorPoint } from './getInteriorPoint.js';
-import { FACILITY_TAGS } from './tags/facilities.js';
-import { getLocalityFields, LOCALITY_TAG } from './tags/getLocalityFields.js';
+import { getLocalityFields } from './tags/getLocalityFields.js';
 import { getPlaceFields } from './tags/getPlaceFields.js';
-import { KIND_TAGS } from './tags/kinds.js';
 import { getAddress, getNames } from './tags/names.js';
 
-/** The `{ key, values }` of every tag that can make a feature a place or a locality. */
-export const IMPORTED_TAGS = [...KIND_TAGS, ...FACILITY_TAGS, LOCALITY_TAG];
-
-/** Returns `{ entity, alternateNames, address }` with a `Place` that is not compiled yet, or null. */
-export function convertToPlace({ osmId, editedAt, geometry, tags }, defaultEditedAt) {
+/** Returns `{ entity, alternateNames, address }` with a `Place`, or null. */
+export function convertToPlace(
+  { osmId, editedAt, geometry, tags },
+  { defaultEditedAt, startedAt },
+) {
   const fields = getPlaceFields(tags);
   const point = fields && getInteriorPoint(geometry);
   if (!point) return null;
   const updatedAt = editedAt ?? defaultEditedAt;
+  const place = { id: getOsmPlaceId(osmId), ...fields, osmId, ...point, updatedAt };
   return {
-    entity: { id: getOsmPlaceId(osmId), ...fields, osmId, ...point, updatedAt },
+    entity: compilePlace(place, startedAt),
     alternateNames: getNames(tags).alternateNames,
     address: getAddress(tags),
   };

@@ -1,5 +1,4 @@
 import { open, rename, rm } from 'node:fs/promises';
-import { compilePlace } from '../../functions/catalogue/compilePlace.js';
 
 const BUFFERED_LINE_COUNT = 200;
 
@@ -7,13 +6,12 @@ const BUFFERED_LINE_COUNT = 200;
 export async function createFileWriter(outputPath) {
   const partialPath = `${outputPath}.partial`;
   const file = await open(partialPath, 'w');
-  const startedAt = Date.now();
   const lines = [];
   const flushLines = () => file.appendFile(lines.splice(0).join(''));
 
   return {
     async addPlace({ entity }) {
-      lines.push(`${JSON.stringify(compilePlace(entity, startedAt))}\n`);
+      lines.push(`${JSON.stringify(entity)}\n`);
       if (lines.length === BUFFERED_LINE_COUNT) await flushLines();
     },
     // Localities serve only search, which needs Firestore.

@@ -2,10 +2,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { CATEGORIES } from '../../functions/domain/categories.js';
-import { convertToLocality, convertToPlace, IMPORTED_TAGS } from './convertFeature.js';
+import { convertInParallel } from './convertInParallel.js';
 import { createFileWriter } from './createFileWriter.js';
-import { createFirestoreWriter } from './firestore/createFirestoreWriter.js';
-import { exportFeatures, inspectOsmFile, readFeatures } from './osmium.js';
+import { exportFeatures, inspectOsmFile } from './osmium.js';
+import { FACILITY_TAGS } from './tags/facilities.js';
+import { LOCALITY_TAG } from './tags/getLocalityFields.js';
+import { KIND_TAGS } from './tags/kinds.js';
+
+const IMPORTED_TAGS = [...KIND_TAGS, ...FACILITY_TAGS, LOCALITY_TAG];
 
 /** `berlin.osm.pbf`, `berlin-latest.osm.pbf` and `berlin-260301.osm.pbf` all give `berlin`. */
 export function getExtractId(filePath) {
@@ -15,22 +19,26 @@ export function getExtractId(filePath) {
     .replace(/-(latest|\d{6}|\d{8})$/, '');
 }
 
-async function writeFeatures(features, writer, { defaultEditedAt, signal }) {
+async function createWriter({ outputPath, ...firestoreOptions }) {
+  if (outputPath) return createFileWriter(outputPath);
+  // Loading the Admin SDK takes a second that an import to a file does not need.
+  const { createFirestoreWriter } = await import('./firestore/createFirestoreWriter.js');
+  return createFirestoreWriter(firestoreOptions);
+}
+
+async function writeChunks(chunks, writer, { signal, onProgress }) {
   const categoryCounts = Object.fromEntries(CATEGORIES.map((category) => [category, 0]));
   const counts = { placeCount: 0, localityCount: 0, categoryCounts };
-  for await (const feature of features) {
+  for await (const { placeRecords, localityRecords, completedFraction } of chunks) {
+    for (const record of placeRecords) {
+      for (const category of record.entity.categories) categoryCounts[category] += 1;
+      await writer.addPlace(record);
+    }
+    for (const record of localityRecords) await writer.addLocality(record);
+    counts.placeCount += placeRecords.length;
+    counts.localityCount += localityRecords.length;
+    onProgress('places', completedFraction);
     signal?.throwIfAborted();
-    const placeRecord = convertToPlace(feature, defaultEditedAt);
-    if (placeRecord) {
-      counts.placeCount += 1;
-      for (const category of placeRecord.entity.categories) categoryCounts[category] += 1;
-      await writer.addPlace(placeRecord);
-    }
-    const localityRecord = convertToLocality(feature);
-    if (localityRecord) {
-      counts.localityCount += 1;
-      await writer.addLocality(localityRecord);
-    }
   }
   return counts;
 }
@@ -63,11 +71,10 @@ export async function importOsm({
     const featuresPath = await exportFeatures({ ...source, temporaryDirectory, signal });
     onProgress('read', 1);
 
-    writer = outputPath
-      ? await createFileWriter(outputPath)
-      : createFirestoreWriter({ extractId, bounds, allowsMassRemoval, signal, onProgress });
-    const features = readFeatures(featuresPath, (fraction) => onProgress('places', fraction));
-    const counts = await writeFeatures(features, writer, { defaultEditedAt: createdAt, signal });
+    const run = { extractId, startedAt: Date.now() };
+    writer = await createWriter({ outputPath, run, bounds, allowsMassRemoval, signal, onProgress });
+    const chunks = convertInParallel(featuresPath, { ...run, defaultEditedAt: createdAt });
+    const counts = await writeChunks(chunks, writer, { signal, onProgress });
     return { ...counts, ...(await writer.commit(counts)) };
   } finally {
     await writer?.close();

@@ -1,8 +1,6 @@
 import { execFile } from 'node:child_process';
-import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
 async function runOsmium(commandArguments, signal) {
@@ -49,7 +47,7 @@ function formatFilterExpressions(tagFilters) {
 
 /**
  * Writes the nodes, closed ways and multipolygons that may have one of `tagFilters`
- * (`{ key, values }`) to a file in `temporaryDirectory`, and returns its path for `readFeatures`.
+ * (`{ key, values }`) to a file in `temporaryDirectory`, one a line, and returns its path.
  */
 export async function exportFeatures({
   filePath,
@@ -77,23 +75,12 @@ export async function exportFeatures({
   return featuresPath;
 }
 
-/** Yields `{ osmId, editedAt, geometry, tags }`, and reports the completed fraction of the file. */
-export async function* readFeatures(featuresPath, onProgress) {
-  const { size } = await stat(featuresPath);
-  const input = createReadStream(featuresPath);
-  let byteCount = 0;
-  try {
-    for await (const line of createInterface({ input })) {
-      // The attributes stay among the tags: no rule reads them, and a copy costs more than the parse.
-      const { geometry, properties: tags } = JSON.parse(line);
-      const { '@type': type, '@id': id, '@timestamp': timestampSeconds } = tags;
-      // A file without metadata has the timestamp 0 or 1.
-      const editedAt = timestampSeconds > 1 ? timestampSeconds * 1000 : null;
-      yield { osmId: `${type}/${id}`, editedAt, geometry, tags };
-      byteCount += Buffer.byteLength(line) + 1;
-      onProgress(byteCount / size);
-    }
-  } finally {
-    input.destroy();
-  }
+/** Returns `{ osmId, editedAt, geometry, tags }` for a line of the file from `exportFeatures`. */
+export function parseFeature(line) {
+  // The attributes stay among the tags: no rule reads them, and a copy costs more than the parse.
+  const { geometry, properties: tags } = JSON.parse(line);
+  const { '@type': type, '@id': id, '@timestamp': timestampSeconds } = tags;
+  // A file without metadata has the timestamp 0 or 1.
+  const editedAt = timestampSeconds > 1 ? timestampSeconds * 1000 : null;
+  return { osmId: `${type}/${id}`, editedAt, geometry, tags };
 }

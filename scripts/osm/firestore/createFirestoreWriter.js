@@ -25,16 +25,10 @@ function createBatcher(batchSize, taskPool, writeBatch) {
   return { addRecord, flushRecords };
 }
 
-/** Returns a writer that replaces the extract `extractId`. Only `commit` removes anything. */
-export function createFirestoreWriter({
-  extractId,
-  bounds,
-  allowsMassRemoval,
-  signal,
-  onProgress,
-}) {
+/** Returns a writer that replaces the extract `run.extractId`. Only `commit` removes anything. */
+export function createFirestoreWriter({ run, bounds, allowsMassRemoval, signal, onProgress }) {
+  const { extractId } = run;
   if (!extractId) throw new Error(`extractId must not be empty, got "${extractId}"`);
-  const run = { extractId, startedAt: Date.now() };
   const taskPool = createTaskPool(TRANSACTION_CONCURRENCY);
   const places = createBatcher(PLACE_BATCH_SIZE, taskPool, (batch) => writePlaces(batch, run));
   const localities = createBatcher(LOCALITY_BATCH_SIZE, taskPool, (batch) =>

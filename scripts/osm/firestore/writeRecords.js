@@ -24,6 +24,12 @@ function getServerFields({ alternateNames, address }, snapshot, { extractId, sta
   return { alternateNames, address, importTimes: { ...storedTimes, [extractId]: importTime } };
 }
 
+function getCorrectedPlace(place, override, nowMs) {
+  if (!override) return place;
+  const correctedPlace = applyOverride(place, override);
+  return correctedPlace && compilePlace(correctedPlace, nowMs);
+}
+
 /** Writes places with their overrides applied. The transaction excludes a concurrent approval. */
 export function writePlaces(records, run) {
   return getDatabase().runTransaction(async (transaction) => {
@@ -32,15 +38,13 @@ export function writePlaces(records, run) {
     const points = snapshots.filter(({ exists }) => exists).map((snapshot) => snapshot.data());
     records.forEach((record, index) => {
       const snapshot = snapshots[index];
-      const override = overrides[index].data();
-      const place = override ? applyOverride(record.entity, override) : record.entity;
+      const place = getCorrectedPlace(record.entity, overrides[index].data(), run.startedAt);
       if (!place) {
         transaction.delete(snapshot.ref);
         return;
       }
       const serverFields = getServerFields(record, snapshot, run);
-      const document = createPlaceDocument(compilePlace(place, run.startedAt), serverFields);
-      transaction.set(snapshot.ref, document);
+      transaction.set(snapshot.ref, createPlaceDocument(place, serverFields));
       points.push(place);
     });
     markTilesStale(transaction, run.extractId, points);

@@ -56,7 +56,8 @@ export function getPotability(tags) {
     hasValue(tags, 'amenity', ['drinking_water', 'water_point']) ||
     tags['drinking_water:refill'] === 'yes';
   if (!isDrinkable) return undefined;
-  return tags['drinking_water:legal'] === 'no' ? 'conditional' : 'yes';
+  const isUntested = tags['drinking_water:legal'] === 'no' || tags.emergency === 'drinking_water';
+  return isUntested ? 'conditional' : 'yes';
 }
 
 function parseOutputKilowatts(value) {

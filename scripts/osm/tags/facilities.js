@@ -3,9 +3,16 @@ import { getPotability, SHOWER_VALUES } from './details.js';
 import { hasValue, parseAccess, parseFee, parseWheelchair } from './tagValues.js';
 
 const LODGING_TYPES = ['hotel', 'hostel', 'motel', 'guest_house', 'apartment', 'chalet'];
+const PRACTICE_TYPES = ['doctors', 'dentist', 'clinic', 'veterinary', 'social_facility'];
 // Mappers record the toilets of these for their members; travelers cannot walk in.
 const CLOSED_AMENITIES = ['school', 'kindergarten', 'childcare', 'prison', 'nursing_home'];
-const WATERWORKS_TYPES = ['reservoir_covered', 'water_works', 'water_tower', 'storage_tank'];
+const WATERWORKS_TYPES = [
+  'reservoir_covered',
+  'water_works',
+  'water_tower',
+  'storage_tank',
+  'pipeline',
+];
 
 function isWaterAvailable(tags) {
   if (getPotability(tags) === 'no' || tags.amenity === 'watering_place') return false;
@@ -68,7 +75,10 @@ function getInheritedAccess(tags) {
   const hostAccess = parseAccess(tags.access);
   if (hostAccess) return hostAccess === 'public' ? 'unknown' : hostAccess;
   if (hasValue(tags, 'amenity', CLOSED_AMENITIES)) return 'private';
-  const isForCustomers = hasValue(tags, 'tourism', LODGING_TYPES) || 'office' in tags;
+  const isForCustomers =
+    'office' in tags ||
+    hasValue(tags, 'tourism', LODGING_TYPES) ||
+    hasValue(tags, 'amenity', PRACTICE_TYPES);
   return isForCustomers ? 'customers' : 'unknown';
 }
 

@@ -87,9 +87,11 @@ export function getPlaceFields(tags) {
     openingHours: getOpeningHours(tags, categories),
   };
   const detailGroups = listDetailGroups(tags, { categories, subtype: ownFields.subtype });
-  return {
-    ...PLACE_DEFAULTS,
-    ...requiredFields,
-    ...mergeKnownValues([ownFields, { localizedNames }, ownerNames, ...detailGroups]),
-  };
+  const knownFields = mergeKnownValues([
+    ownFields,
+    { localizedNames },
+    ownerNames,
+    ...detailGroups,
+  ]);
+  return { ...PLACE_DEFAULTS, ...requiredFields, ...knownFields };
 }

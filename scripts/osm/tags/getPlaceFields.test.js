@@ -75,6 +75,8 @@ describe('unusable places', () => {
     'amenity=drinking_water operational_status=broken',
     'amenity=fountain',
     'man_made=water_well',
+    'man_made=water_well drinking_water=yes pump:status=broken',
+    'man_made=pipeline drinking_water=yes',
     'man_made=reservoir_covered drinking_water=yes',
     'disused:amenity=cafe toilets=yes internet_access=wlan',
     'disused:amenity=toilets building=toilets',
@@ -150,6 +152,7 @@ describe('facilities', () => {
     ['amenity=fuel toilets=yes toilets:charge=1EUR', 'toilet', { fee: 'yes', feeAmount: '1EUR' }],
     ['amenity=toilets wheelchair=yes toilets:wheelchair=no', 'toilet', { wheelchair: 'no' }],
     ['amenity=toilets wheelchair=designated', 'toilet', { wheelchair: 'yes' }],
+    ['amenity=dentist name=Smile toilets=yes', 'toilet', { access: 'customers' }],
     ['tourism=hotel name=Inn internet_access=wlan', 'wifi', { access: 'customers' }],
     [
       'amenity=cafe internet_access=wlan internet_access:fee=customers',

@@ -80,6 +80,7 @@ const OUT_OF_SERVICE_TAGS = [
   ['disused', ['yes']],
   ['abandoned', ['yes']],
   ['shop', ['vacant']],
+  ['pump:status', ['broken', 'locked', 'blocked', 'missing_beam']],
   ['operational_status', ['broken', 'closed', 'out_of_order', 'non_operational']],
 ];
 
@@ -88,6 +89,7 @@ export const KIND_TAGS = KIND_RULES.map(({ tag }) => {
   const [key, value] = tag.split('=');
   return { key, values: [value] };
 });
+const RULES_BY_TAG = new Map(KIND_RULES.map((rule) => [rule.tag, rule]));
 const KIND_KEYS = [...new Set(KIND_TAGS.map(({ key }) => key))];
 
 /** Returns true for a broken or disused object, whatever tags remain from its use. */
@@ -106,10 +108,9 @@ function getSubtype(tags, rule) {
 
 /** Returns the `{ category, subtype }` of each listed kind that the object is, main kind first. */
 export function listKinds(tags) {
-  const presentTags = KIND_KEYS.flatMap((key) =>
-    splitValues(tags[key]).map((value) => `${key}=${value}`),
-  );
-  return KIND_RULES.filter(
-    ({ tag, isListed }) => presentTags.includes(tag) && (isListed?.(tags) ?? true),
-  ).map((rule) => ({ category: rule.category, subtype: getSubtype(tags, rule) }));
+  return KIND_KEYS.filter((key) => key in tags)
+    .flatMap((key) => splitValues(tags[key]).map((value) => RULES_BY_TAG.get(`${key}=${value}`)))
+    .filter((rule) => rule && (rule.isListed?.(tags) ?? true))
+    .sort((a, b) => KIND_RULES.indexOf(a) - KIND_RULES.indexOf(b))
+    .map((rule) => ({ category: rule.category, subtype: getSubtype(tags, rule) }));
 }

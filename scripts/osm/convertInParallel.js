@@ -1,0 +1,78 @@
+// Most of an import's CPU time goes to opening_hours. It depends on the process's time zone, which
+// threads share, so the workers are processes.
+import { fork } from 'node:child_process';
+import { on } from 'node:events';
+import { open } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
+
+const WORKER_PATH = fileURLToPath(new URL('./conversionWorker.js', import.meta.url));
+const MAX_WORKER_COUNT = 8;
+// Below this share of the file, a worker's start costs more than it saves.
+const MIN_BYTE_COUNT_PER_WORKER = 2_000_000;
+const CHUNK_LINE_COUNT = 250;
+// Chunks differ in cost, so each worker has several waiting. This also bounds the memory.
+const QUEUED_CHUNK_COUNT_PER_WORKER = 4;
+
+function startWorker() {
+  const child = fork(WORKER_PATH, { execArgv: [], env: { ...process.env, TZ: 'UTC' } });
+  const messages = on(child, 'message', { close: ['exit'] });
+
+  async function receiveResult() {
+    const { value, done } = await messages.next();
+    if (done)
+      throw new Error(`conversion worker exited with ${child.exitCode ?? child.signalCode}`);
+    return value[0];
+  }
+
+  return { child, receiveResult };
+}
+
+async function* readChunks(file) {
+  let lines = [];
+  let endByteOffset = 0;
+  for await (const line of file.readLines()) {
+    lines.push(line);
+    endByteOffset += Buffer.byteLength(line) + 1;
+    if (lines.length < CHUNK_LINE_COUNT) continue;
+    yield { lines, endByteOffset };
+    lines = [];
+  }
+  if (lines.length > 0) yield { lines, endByteOffset };
+}
+
+/**
+ * Yields `{ placeRecords, localityRecords, completedFraction }` for each chunk of the file from
+ * `exportFeatures`, in order. `options` are those of `convertToPlace`.
+ */
+export async function* convertInParallel(featuresPath, options) {
+  const file = await open(featuresPath);
+  const { size } = await file.stat();
+  const usefulWorkerCount = Math.ceil(size / MIN_BYTE_COUNT_PER_WORKER);
+  const workerCount = Math.min(usefulWorkerCount, availableParallelism(), MAX_WORKER_COUNT);
+  const workers = Array.from({ length: workerCount }, startWorker);
+  const pendingChunks = [];
+
+  async function receiveOldestChunk() {
+    const { worker, endByteOffset } = pendingChunks.shift();
+    return { ...(await worker.receiveResult()), completedFraction: endByteOffset / size };
+  }
+
+  try {
+    let chunkCount = 0;
+    for await (const { lines, endByteOffset } of readChunks(file)) {
+      const worker = workers[chunkCount % workerCount];
+      chunkCount += 1;
+      // A failed send means that the worker has exited, which `receiveResult` reports.
+      worker.child.send({ lines, options }, () => {});
+      pendingChunks.push({ worker, endByteOffset });
+      if (pendingChunks.length === workerCount * QUEUED_CHUNK_COUNT_PER_WORKER) {
+        yield await receiveOldestChunk();
+      }
+    }
+    while (pendingChunks.length > 0) yield await receiveOldestChunk();
+  } finally {
+    for (const { child } of workers) child.kill();
+    await file.close();
+  }
+}
