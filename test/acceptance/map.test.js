@@ -63,5 +63,5 @@ test('check 11: with location denied, a banner appears and no place has a distan
     expect(row).not.toHaveTextContent(DISTANCE_PATTERN);
   await pressPin(app, 'Park toilets');
   expect(await app.findByRole('heading', { name: 'Park toilets' })).toBeOnTheScreen();
-  expect(app.queryByText(DISTANCE_PATTERN)).toBeNull();
+  expect(app.queryByText(DISTANCE_PATTERN)).not.toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ export default function AmenityMap({ navigation, route }) {
   });
   const [initialCamera] = useState(camera);
   const [isLocationBannerShown, setIsLocationBannerShown] = useState(true);
-  const load = useViewCells(camera, size);
+  const load = useViewCells(camera, size, position);
   const placeIndex = usePlaceIndex(filters);
   useMapRouteParams(route.params, { moveCamera, selectPlace, clearSelection });
   useOpeningCamera({ camera, moveCamera, isSkipped: hasMoved || Boolean(route.params?.focus) });

@@ -11,7 +11,7 @@ import { useFilters } from '../hooks/useFilters.js';
 import { RESTING_LIST_INDEX } from '../hooks/useMapLayout.js';
 import { useNearestPlaces } from '../hooks/useNearestPlaces.js';
 import { getMatchPlace } from '../services/createPlaceIndex.js';
-import { isPointCovered, isWorldView, MIN_PLACE_ZOOM } from '../services/viewCells.js';
+import { isPositionNearView, isWorldView, MIN_PLACE_ZOOM } from '../services/viewCells.js';
 import HiddenPlacesNote from './HiddenPlacesNote.js';
 import ListMessage from './ListMessage.js';
 import MapSheet from './MapSheet.js';
@@ -106,7 +106,7 @@ export default function NearestSheet({
   const { t } = useTranslation();
   const [filters] = useFilters();
   const { position, status } = useDevicePosition();
-  const origin = position && isPointCovered(position, searchCamera, size) ? position : searchCamera;
+  const origin = isPositionNearView(position, searchCamera, size) ? position : searchCamera;
   const isFromMapCenter = origin !== position;
   const hasList = canListPlaces({ filters, searchCamera, isFromMapCenter });
   const nearest = useNearestPlaces({

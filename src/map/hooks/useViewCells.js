@@ -12,12 +12,17 @@ const RETRY_DELAY_MS = 5000;
  * Keeps the cells of a view loaded while the screen is focused. Returns `{ status, retry }`;
  * `status` is `loading`, `loaded`, `offline` or `failed`.
  */
-export function useViewCells(camera, size) {
+export function useViewCells(camera, size, position) {
   const { placeRepository } = useServices();
   const { cells, revision } = useStore(placeRepository.cellStore);
   const isFocused = useIsFocused();
   const isConnected = useIsConnected();
-  const geohashes = useMemo(() => listViewCells(camera, size), [camera, size]);
+  // Compared by content, so that a moving traveler does not restart a load and its timeout.
+  const cellListJson = useMemo(
+    () => JSON.stringify(listViewCells(camera, size, position)),
+    [camera, size, position],
+  );
+  const geohashes = useMemo(() => JSON.parse(cellListJson), [cellListJson]);
   const [lastLoad, setLastLoad] = useState({ status: 'loaded' });
   const [attemptCount, retry] = useRetry(
     lastLoad.status === 'offline' && isConnected && lastLoad,

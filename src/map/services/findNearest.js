@@ -13,7 +13,6 @@ const MAX_RESULT_COUNT = 20;
 const SUFFICIENT_RESULT_COUNT = 5;
 export const NO_RESULT = { matches: [], radiusMeters: 0 };
 const SEARCH_RADII_METERS = [100, 250, 500, 1000, 2000, 3000, 5000, 7000, 10_000, 15_000];
-export const MIN_SEARCH_RADIUS_METERS = SEARCH_RADII_METERS[0];
 export const MAX_LOCAL_RADIUS_METERS = SEARCH_RADII_METERS.at(-1);
 
 /** Returns true when `result` offers enough choice that a wider search is not worth its reads. */
