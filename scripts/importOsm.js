@@ -53,6 +53,10 @@ async function importWithProgressBar(options) {
       onProgress: (stage, fraction) =>
         progressBar.update(fraction * PERCENT, { label: STAGE_LABELS[stage] }),
     });
+  } catch (error) {
+    // Ctrl-C also ends osmium, whose failure would otherwise be blamed on the file.
+    abortController.signal.throwIfAborted();
+    throw error;
   } finally {
     progressBar.stop();
   }

@@ -50,7 +50,7 @@ export async function applyPlaceChange(transaction, { placeId, kind, fields = {}
 
   transaction.set(overrideReference, {
     ...change,
-    fields: mergeOverrideFields({ ...storedOverride?.fields }, fields),
+    fields: mergeOverrideFields(storedOverride?.fields, fields),
   });
   if (place) transaction.set(placeReference, createPlaceDocument(place, storedDocument));
   else transaction.delete(placeReference);

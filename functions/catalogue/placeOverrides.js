@@ -10,12 +10,6 @@ const OFFER_FIELDS = [
   { category: 'other', field: 'hasDumpStation', offeredValues: [true] },
 ];
 
-/** Returns `values` with `changes` applied; null restores the default or deletes the key. */
-function applyValues(values, changes, defaults) {
-  const entries = Object.entries({ ...values, ...changes }).filter(([, value]) => value != null);
-  return { ...defaults, ...Object.fromEntries(entries) };
-}
-
 /** Returns a null for each field of `place` that `fields` makes obsolete. */
 function getObsoleteFields(place, fields) {
   const isChanged = (field) => field in fields && fields[field] !== place[field];
@@ -26,6 +20,13 @@ function getObsoleteFields(place, fields) {
     ...(isChanged('category') && place.category === 'toilet' && { hasToilet: null }),
     ...((isChanged('lat') || isChanged('lon')) && { timeZone: null }),
   };
+}
+
+/** Returns a place or facility with `changes`; null restores the default or deletes the key. */
+function applyChanges(values, changes, defaults) {
+  const changedValues = { ...values, ...getObsoleteFields(values, changes), ...changes };
+  const entries = Object.entries(changedValues).filter(([, value]) => value != null);
+  return { ...defaults, ...Object.fromEntries(entries) };
 }
 
 function listCategories(place, fields) {
@@ -43,14 +44,19 @@ function listCategories(place, fields) {
   return [...categories];
 }
 
+/** A price that was approved earlier does not outlive a change of `fee`. */
+function mergeChanges(earlierChanges, changes) {
+  const { feeAmount, ...changesWithoutPrice } = { ...earlierChanges };
+  return { ...('fee' in changes ? changesWithoutPrice : earlierChanges), ...changes };
+}
+
 /** Returns the `fields` of an override after the later change `fields`. */
 export function mergeOverrideFields(earlierFields, fields) {
-  const facilities = { ...earlierFields.facilities };
+  const facilities = { ...earlierFields?.facilities };
   for (const [category, facility] of Object.entries(fields.facilities ?? {})) {
-    facilities[category] = { ...facilities[category], ...facility };
+    facilities[category] = mergeChanges(facilities[category], facility);
   }
-  const obsoleteFields = 'fee' in fields ? { feeAmount: null } : {};
-  return { ...earlierFields, ...obsoleteFields, ...fields, facilities };
+  return { ...mergeChanges(earlierFields, fields), facilities };
 }
 
 /**
@@ -62,14 +68,14 @@ export function applyOverride(place, { fields, isRemoved, approvedAt }) {
   const categories = listCategories(place, fields);
   if (categories.length === 0) return null;
 
-  const changes = { ...getObsoleteFields(place, fields), ...fields };
-  const changedPlace = applyValues(place, changes, PLACE_DEFAULTS);
+  const changedPlace = applyChanges(place, fields, PLACE_DEFAULTS);
   const facilityEntries = categories
     .filter((category) => category !== changedPlace.category)
-    .map((category) => [
-      category,
-      applyValues(place.facilities[category], fields.facilities?.[category], UNKNOWN_FACILITY),
-    ]);
+    .map((category) => {
+      const facility = place.facilities[category] ?? UNKNOWN_FACILITY;
+      const changes = fields.facilities?.[category] ?? {};
+      return [category, applyChanges(facility, changes, UNKNOWN_FACILITY)];
+    });
   return {
     ...changedPlace,
     categories,

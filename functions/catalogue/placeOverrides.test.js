@@ -35,6 +35,23 @@ test('a place that becomes free loses its price', () => {
   expect(applyFields({ fee: 'yes', feeAmount: '1 EUR' }, { fee: 'no' }).feeAmount).toBeNull();
 });
 
+test("a host's toilet that becomes free loses its price", () => {
+  const facilities = { toilet: { ...UNKNOWN_FACILITY, fee: 'yes', feeAmount: '1 EUR' } };
+
+  const place = applyFields(
+    { category: 'fuel', facilities },
+    { facilities: { toilet: { fee: 'no' } } },
+  );
+
+  expect(place.facilities.toilet).toEqual({ ...UNKNOWN_FACILITY, fee: 'no' });
+});
+
+test('a later change of the fee drops a price that was approved earlier', () => {
+  const fields = mergeOverrideFields({ fee: 'yes', feeAmount: '1 EUR' }, { fee: 'no' });
+
+  expect(fields).toEqual({ fee: 'no', facilities: {} });
+});
+
 test('a renamed place loses the translations of its old name', () => {
   const place = applyFields({ name: 'Hafen', localizedNames: { en: 'Harbour' } }, { name: 'Kai' });
 
