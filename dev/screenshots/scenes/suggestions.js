@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_PENDING_COUNT } from '../../../functions/domain/suggestion.js';
+import { handleRequest as submitSuggestion } from '../../../functions/suggestions/submitSuggestion.js';
+import { getDatabase } from '../../../functions/common/admin.js';
+import { toPoint } from '../../sampleTown/layout.js';
+import { TEST_ACCOUNTS } from '../../seed/accounts.js';
+
+const { traveler, moderator } = TEST_ACCOUNTS;
+const NEAR_TOILET = { permission: 'granted', position: toPoint({ east: 120, north: 90 }) };
+const IN_PARK = { permission: 'granted', position: toPoint({ east: 420, north: 330 }) };
+
+async function openFromProfile(preview, rowTitle, network) {
+  await preview.openTab('Profile');
+  await preview.waitForText(rowTitle);
+  if (network) await preview.setNetwork(network);
+  await preview.press(rowTitle);
+}
+
+async function startNewPlace(preview, categoryName) {
+  await openFromProfile(preview, 'Suggest a place');
+  await preview.pressText(categoryName);
+}
+
+async function startCorrection(preview, placeName) {
+  await preview.press(/^Search/);
+  await preview.page.getByRole('textbox').last().fill(placeName);
+  await preview.pressText(placeName);
+  await preview.press('Suggest correction');
+  await preview.waitForText('This place is gone');
+}
+
+async function openReview(preview, placeName, listName) {
+  await openFromProfile(preview, 'Review queue');
+  if (listName) await preview.press(listName);
+  await preview.pressText(placeName);
+  await preview.page.getByRole('heading', { name: 'Suggestion', exact: true }).waitFor();
+}
+
+/** Fills the moderator's pending limit while `action` runs. */
+async function runAtPendingLimit(action) {
+  const suggestionIds = Array.from({ length: MAX_PENDING_COUNT }, () => randomUUID());
+  const payload = { category: 'atm', ...IN_PARK.position };
+  for (const suggestionId of suggestionIds) {
+    await submitSuggestion({ suggestionId, kind: 'new', payload, comment: '' }, moderator);
+  }
+  await action();
+  await Promise.all(suggestionIds.map((id) => getDatabase().doc(`suggestions/${id}`).delete()));
+}
+
+const FORM_SCENES = [
+  { name: 'suggest-category', prepare: (preview) => openFromProfile(preview, 'Suggest a place') },
+  {
+    name: 'suggest-new',
+    device: NEAR_TOILET,
+    async prepare(preview) {
+      await startNewPlace(preview, 'Toilet');
+      await preview.waitForText('Is it one of these?');
+    },
+  },
+  {
+    name: 'suggest-duplicate',
+    device: NEAR_TOILET,
+    async prepare(preview) {
+      await startNewPlace(preview, 'Toilet');
+      await preview.press('Send suggestion');
+      await preview.waitForText('No, send as a new place');
+    },
+  },
+  {
+    name: 'suggest-invalid-hours',
+    device: IN_PARK,
+    async prepare(preview) {
+      await startNewPlace(preview, 'Shower');
+      await preview.press('Set hours');
+      await preview.typeText('Opens', '08:00');
+      await preview.press('Send suggestion');
+      await preview.scrollToText('Enter a time such as 08:30.');
+    },
+  },
+  {
+    name: 'suggest-facility-offline',
+    device: IN_PARK,
+    async prepare(preview) {
+      await startNewPlace(preview, 'Café');
+      await preview.page.getByRole('radiogroup', { name: 'Toilet' }).getByText('Yes').click();
+      await preview.setNetwork('offline');
+      await preview.scrollToText('Comment for the moderator (optional)');
+    },
+  },
+  {
+    name: 'suggest-limit',
+    account: moderator,
+    device: IN_PARK,
+    prepare: (preview) =>
+      runAtPendingLimit(async () => {
+        await startNewPlace(preview, 'Spring');
+        await preview.press('Send suggestion');
+        await preview.waitForText('Limit reached');
+      }),
+  },
+  { name: 'correction', prepare: (preview) => startCorrection(preview, 'Market Hall toilets') },
+  {
+    name: 'correction-removal',
+    async prepare(preview) {
+      await startCorrection(preview, 'Market Hall toilets');
+      await preview.press('This place is gone');
+    },
+  },
+];
+
+function createListScene(name, { account, network, expectedText }) {
+  async function prepare(preview) {
+    await openFromProfile(preview, 'My suggestions', network);
+    if (expectedText) await preview.waitForText(expectedText);
+  }
+  return { name, account, prepare };
+}
+
+const LIST_SCENES = [
+  createListScene('my-suggestions', { account: traveler, expectedText: 'Sent to OpenStreetMap' }),
+  createListScene('my-suggestions-empty', {
+    account: moderator,
+    expectedText: 'Help the next traveler',
+  }),
+  createListScene('my-suggestions-loading', { account: moderator, network: 'stalled' }),
+  createListScene('my-suggestions-error', {
+    account: moderator,
+    network: 'offline',
+    expectedText: 'Retry',
+  }),
+];
+
+const REVIEW_SCENES = [
+  {
+    name: 'review-queue',
+    async prepare(preview) {
+      await openFromProfile(preview, 'Review queue');
+      await preview.waitForText('Bus station WC');
+    },
+  },
+  {
+    name: 'review-queue-offline',
+    async prepare(preview) {
+      await openFromProfile(preview, 'Review queue');
+      await preview.press('Approved');
+      await preview.waitForText('Orchard tap');
+      await preview.setNetwork('offline');
+    },
+  },
+  {
+    name: 'review-add-moderator',
+    async prepare(preview) {
+      await openFromProfile(preview, 'Review queue');
+      await preview.press('Add a moderator');
+    },
+  },
+  ...[
+    ['review-correction', 'Market Hall toilets', 'Suggested'],
+    ['review-new', 'Bus station WC', 'Already on the map nearby'],
+    ['review-removal', 'Camping Seebrück', 'Approve'],
+    ['review-export-failed', 'Vineyard stopover', 'Retry', 'Export failed'],
+    ['review-export-sent', 'Orchard tap', 'View the OpenStreetMap note', 'Approved'],
+  ].map(([name, placeName, expectedText, listName]) => ({
+    name,
+    async prepare(preview) {
+      await openReview(preview, placeName, listName);
+      await preview.waitForText(expectedText);
+    },
+  })),
+  {
+    name: 'review-approve',
+    async prepare(preview) {
+      await openReview(preview, 'Market Hall toilets');
+      await preview.press('Approve');
+      await preview.press('Send to OpenStreetMap');
+    },
+  },
+  {
+    name: 'review-reject',
+    async prepare(preview) {
+      await openReview(preview, 'Bus station WC');
+      await preview.press('Reject');
+      await preview.press('Reject suggestion');
+    },
+  },
+];
+
+export const SCENES = [
+  ...FORM_SCENES.map((scene) => ({ account: traveler, ...scene })),
+  ...LIST_SCENES,
+  ...REVIEW_SCENES.map((scene) => ({ account: moderator, ...scene })),
+];
