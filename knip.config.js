@@ -1,7 +1,7 @@
 export default {
   workspaces: {
     '.': {
-      entry: ['scripts/*.js', 'bench/**/*.js'],
+      entry: ['scripts/*.js', 'scripts/osm/conversionWorker.js', 'bench/**/*.js'],
       project: ['*.js', '{src,scripts,bench,test}/**/*.{js,cjs}'],
     },
     functions: { project: ['**/*.js'] },
