@@ -58,11 +58,11 @@ async function openMenuAction(preview, label, tripTitle) {
 /** Signs a new account in, for a scene that changes data, and opens its only trip. */
 async function openOwnTrip(preview, trip) {
   const account = await createAccount();
-  const { tripId } = await seedTrip(account, trip);
+  const { tripId, stopIds } = await seedTrip(account, trip);
   await preview.page.evaluate((login) => window.signIn(login).then(() => {}), account);
   await preview.openTab('Trips');
   await preview.pressText(trip.title);
-  return { account, tripId };
+  return { account, tripId, stopIds };
 }
 
 /** Lifts the stop `name` and holds it over the stop `targetName`. */
@@ -127,6 +127,13 @@ const TRIP_SCENES = {
     await preview.press('Save for offline');
     await preview.waitForText(/^Nearby places saved/);
   },
+  'trip-saving-offline': async (preview) => {
+    await preview.openTab('Trips');
+    await preview.waitForText(VAN_WEEKEND);
+    await preview.setNetwork('stalled');
+    await preview.pressText(VAN_WEEKEND);
+    await preview.press('Save for offline');
+  },
   'trip-offline': async (preview) => {
     await preview.openTab('Trips');
     await preview.waitForText(VAN_WEEKEND);
@@ -185,6 +192,13 @@ const FORM_SCENES = {
     await preview.press('My position');
     await preview.press('Move the pin');
   },
+  'stop-form-date-warning': async (preview) => {
+    await openStop(preview, 'Fuel in Lindenfurt');
+    await preview.press('Edit');
+    await preview.press('Date');
+    await preview.press('Next month');
+    await preview.pressText('28');
+  },
   'add-to-trip': openAddToTrip,
 };
 
@@ -221,6 +235,28 @@ export const SCENES = [
     prepare: (preview) => openOwnTrip(preview, { title: 'Summer on the coast' }),
   },
   { name: 'trip-long-text', prepare: (preview) => openOwnTrip(preview, LONG_TEXT_TRIP) },
+  {
+    name: 'stop-gone',
+    async prepare(preview) {
+      const { account, tripId, stopIds } = await openOwnTrip(preview, LONG_TEXT_TRIP);
+      await preview.pressText('Lighthouse');
+      await writeTripOperations(account, tripId, [{ entityId: stopIds[1], op: 'delete' }]);
+      await preview.waitForText('This stop was deleted');
+    },
+  },
+  {
+    name: 'add-to-trip-empty',
+    account: moderator,
+    device: LOCATED_DEVICE,
+    async prepare(preview) {
+      await preview.page
+        .getByRole('button', { name: /, \d+\sm/ })
+        .first()
+        .click();
+      await preview.press('Add to trip');
+      await preview.waitForText('Start a trip with this place as its first stop.');
+    },
+  },
   {
     name: 'trip-gone',
     async prepare(preview) {
