@@ -9,10 +9,12 @@ const MILE_REGIONS = ['GB', 'LR', 'MM', 'US'];
 const METERS_PER_UNIT = { kilometer: 1000, mile: 1609.344 };
 
 const resources = Object.fromEntries(
-  readdirSync(LOCALE_DIRECTORY).map((fileName) => [
-    path.basename(fileName, '.json'),
-    { translation: JSON.parse(readFileSync(path.join(LOCALE_DIRECTORY, fileName), 'utf8')) },
-  ]),
+  readdirSync(LOCALE_DIRECTORY)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => [
+      path.basename(fileName, '.json'),
+      { translation: JSON.parse(readFileSync(path.join(LOCALE_DIRECTORY, fileName), 'utf8')) },
+    ]),
 );
 const i18n = createInstance();
 // The `html` tag escapes the finished sentence.
