@@ -38,10 +38,10 @@ export default function ImportGpxScreen({ route }) {
           title={t('gpx.errorTitle')}
           message={getFileErrorMessage(t, error)}
         >
-          <Button label={t('gpx.chooseAnotherFile')} onPress={pickFile} />
           <Text variant="secondary" color="textMuted" isCentered>
             {fileName}
           </Text>
+          <Button label={t('gpx.chooseAnotherFile')} onPress={pickFile} />
         </EmptyState>
       )}
       {!isReading && !error && (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { formatCoordinates } from '../../../functions/domain/coordinates.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
-
-const COORDINATE_DECIMAL_COUNT = 5;
 
 // In display order. `startDate` stands for both dates and `lat` for the point.
 const FIELD_FORMATS = {
@@ -10,8 +9,7 @@ const FIELD_FORMATS = {
   startDate: ({ startDate, endDate }, { formatDateRange }) =>
     (startDate ?? endDate) && formatDateRange(startDate, endDate),
   date: ({ date }, { formatDate }) => date && formatDate(date),
-  lat: ({ lat, lon }) =>
-    [lat, lon].map((value) => value.toFixed(COORDINATE_DECIMAL_COUNT)).join(', '),
+  lat: (point) => formatCoordinates(point),
   currency: ({ currency }) => currency,
   estCost: ({ estCost }, { formatMoney }, currency) =>
     estCost === null ? null : formatMoney(estCost, currency),

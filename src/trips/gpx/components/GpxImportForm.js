@@ -15,6 +15,7 @@ import Screen from '../../../ui/Screen.js';
 import Section from '../../../ui/Section.js';
 import { SPACING } from '../../../ui/theme/tokens.js';
 import { useSnackbar } from '../../../ui/useSnackbar.js';
+import { useUnsavedInputGuard } from '../../../ui/useUnsavedInputGuard.js';
 import { getDefaultCurrency } from '../../services/currencies.js';
 import DestinationField from './DestinationField.js';
 import GpxSummary from './GpxSummary.js';
@@ -34,16 +35,18 @@ export default function GpxImportForm({ preview, initialTripId, onPickFile }) {
   const { adapters, tripService } = useServices();
   const showSnackbar = useSnackbar();
   const [tripId, setTripId] = useState(initialTripId);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(newTripSchema),
     defaultValues: { title: preview.title },
   });
+  const allowLeaving = useUnsavedInputGuard(formState.isDirty);
   const { stops, skippedWaypoints } = preview;
   const hasStops = stops.length > 0;
 
   function showTrip(importedTripId) {
     adapters.haptics.playSuccess();
     showSnackbar({ message: t('gpx.imported', { count: stops.length }) });
+    allowLeaving();
     if (importedTripId === initialTripId) navigation.goBack();
     else navigation.replace('Trip', { tripId: importedTripId });
   }

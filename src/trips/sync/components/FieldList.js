@@ -18,6 +18,6 @@ export default function FieldList({ entries, numberOfLines }) {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  label: { minWidth: 64 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  label: { minWidth: 80 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });
