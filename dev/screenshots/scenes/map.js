@@ -1,9 +1,14 @@
+import { getDatabase } from '../../../functions/common/admin.js';
+import { getCellGeohash } from '../../../functions/domain/cells.js';
+import { createPlace, seedPlaces } from '../../../test/support/catalogue.js';
 import { toPoint } from '../../sampleTown/layout.js';
 import { TEST_ACCOUNTS } from '../../seed/accounts.js';
 
 const TUESDAY_AFTERNOON_MS = Date.parse('2027-01-12T17:35:00+01:00');
 const IN_TOWN = { permission: 'granted', timeMs: TUESDAY_AFTERNOON_MS };
 const IN_WILDERNESS = { ...IN_TOWN, position: toPoint({ east: -19_000, north: 14_000 }) };
+const ROADSIDE = toPoint({ east: -19_000, north: -14_000 });
+const UNREADABLE_CELL = toPoint({ east: 19_000, north: 19_000 });
 const COUNT_PATTERN = / in view$/;
 
 async function chooseChip(preview, label) {
@@ -64,10 +69,37 @@ export const SCENES = [
     },
   },
   {
-    name: 'map-favourites',
-    account: TEST_ACCOUNTS.traveler,
+    name: 'map-favourite',
+    account: TEST_ACCOUNTS.moderator,
     device: IN_TOWN,
-    prepare: (preview) => chooseChip(preview, 'Toilets'),
+    async prepare(preview) {
+      await chooseChip(preview, 'Toilets');
+      await preview.press(/^Market Hall toilets,/);
+      await preview.press('Save');
+      await preview.press('Close');
+    },
+  },
+  {
+    name: 'map-shared-pin',
+    device: { position: ROADSIDE },
+    async prepare(preview) {
+      await seedPlaces(
+        ['toilet', 'water', 'atm'].map((category) => createPlace({ ...ROADSIDE, category })),
+      );
+      await preview.press('Near me');
+      await preview.page.getByTestId('cluster-toilet').click();
+    },
+  },
+  {
+    name: 'map-load-failed',
+    device: { position: UNREADABLE_CELL },
+    async prepare(preview) {
+      const geohash = getCellGeohash(UNREADABLE_CELL);
+      const page = { geohash, pageIndex: 0, pageCount: 1, updatedAt: 1, data: '{}' };
+      await getDatabase().doc(`placeTiles/${geohash}_0`).set(page);
+      await preview.press('Near me');
+      await preview.waitForText(/^Places did not load/);
+    },
   },
   {
     name: 'map-filters',

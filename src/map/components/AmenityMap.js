@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevicePosition } from '../../places/position/useDevicePosition.js';
 import BaseMap from '../../ui/map/BaseMap.js';
@@ -8,18 +8,17 @@ import { useMapLayout } from '../hooks/useMapLayout.js';
 import { useMapRouteParams } from '../hooks/useMapRouteParams.js';
 import { useOpeningCamera } from '../hooks/useOpeningCamera.js';
 import { usePinSelection } from '../hooks/usePinSelection.js';
-import { usePlaceIndex } from '../hooks/usePlaceIndex.js';
-import { useViewCells } from '../hooks/useViewCells.js';
+import { useViewPlaces } from '../hooks/useViewPlaces.js';
 import LocationDot from '../layers/LocationDot.js';
 import PinLayer from '../layers/PinLayer.js';
-import { getViewHint } from '../services/getViewHint.js';
 import { MIN_PLACE_ZOOM, NEAR_ME_ZOOM } from '../services/viewCells.js';
-import { getViewBounds } from '../viewport.js';
 import LocationBanner from './LocationBanner.js';
 import MapHeader from './MapHeader.js';
 import NearestSheet from './NearestSheet.js';
 import PlaceSheet from './PlaceSheet.js';
 import ViewHint from './ViewHint.js';
+
+const ZOOM_IN_STEP = 5;
 
 export default function AmenityMap({ navigation, route }) {
   const [filters] = useFilters();
@@ -35,20 +34,13 @@ export default function AmenityMap({ navigation, route }) {
   });
   const [initialCamera] = useState(camera);
   const [isLocationBannerShown, setIsLocationBannerShown] = useState(true);
-  const load = useViewCells(camera, size, position);
-  const placeIndex = usePlaceIndex(filters);
+  const { load, placeIndex, nearest, bounds, counts, hint } = useViewPlaces(
+    { camera, searchCamera },
+    { size, viewSize },
+  );
   useMapRouteParams(route.params, { moveCamera, selectPlace, clearSelection });
   useOpeningCamera({ camera, moveCamera, isSkipped: hasMoved || Boolean(route.params?.focus) });
 
-  const viewBounds = useMemo(
-    () => (camera.zoom < MIN_PLACE_ZOOM ? null : getViewBounds(camera, viewSize)),
-    [camera, viewSize],
-  );
-  const counts = useMemo(
-    () => viewBounds && placeIndex.countPlaces(viewBounds),
-    [placeIndex, viewBounds],
-  );
-  const hint = getViewHint(counts, load.status);
   const hasSelection = selection.length > 0;
   const insets = hasSelection ? layout.placeInsets : layout.listInsets;
   const center = { lat: camera.lat, lon: camera.lon };
@@ -64,11 +56,13 @@ export default function AmenityMap({ navigation, route }) {
     navigation.navigate('SuggestPlace', { point, category });
   }
 
-  const openFilters = () => navigation.navigate('Filters', { bounds: viewBounds });
+  const openFilters = () => navigation.navigate('Filters', { bounds });
   const hintActions = {
-    zoomIn: () => moveCamera({ ...center, zoom: MIN_PLACE_ZOOM + 1 }),
+    zoomIn: () =>
+      moveCamera({ ...center, zoom: Math.min(MIN_PLACE_ZOOM + 1, camera.zoom + ZOOM_IN_STEP) }),
     failed: load.retry,
     sparse: () => suggestPlace(center),
+    outOfView: () => selectPlace(nearest.items[0].place, nearest.items[0].category),
     noMatch: openFilters,
   };
 
@@ -107,7 +101,10 @@ export default function AmenityMap({ navigation, route }) {
         heights={layout.listHeights}
         isHidden={hasSelection}
         onIndexChange={layout.setListIndex}
-        {...{ placeIndex, searchCamera, size, load, counts }}
+        screenHeight={size.height}
+        nearest={nearest}
+        load={load}
+        counts={counts}
         onSelect={selectPlace}
         onNearMe={showNearMe}
         onSuggest={() => suggestPlace(center)}

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
@@ -9,9 +8,6 @@ import Text from '../../ui/Text.js';
 import { SPACING } from '../../ui/theme/tokens.js';
 import { useFilters } from '../hooks/useFilters.js';
 import { RESTING_LIST_INDEX } from '../hooks/useMapLayout.js';
-import { useNearestPlaces } from '../hooks/useNearestPlaces.js';
-import { getMatchPlace } from '../services/createPlaceIndex.js';
-import { isPositionNearView, isWorldView, MIN_PLACE_ZOOM } from '../services/viewCells.js';
 import HiddenPlacesNote from './HiddenPlacesNote.js';
 import ListMessage from './ListMessage.js';
 import MapSheet from './MapSheet.js';
@@ -56,11 +52,7 @@ function NearestHeader({ categories, matchCount, isFromMapCenter }) {
 function NearestResults({ nearest, load, onSelect, onSuggest }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const { matches, radiusMeters, searchStatus } = nearest;
-  const items = useMemo(
-    () => matches.map((match) => ({ place: getMatchPlace(match), category: match.category })),
-    [matches],
-  );
+  const { items, radiusMeters, searchStatus } = nearest;
   if (items.length === 0)
     return <NearestEmptyState nearest={nearest} load={load} onSuggest={onSuggest} />;
   return (
@@ -82,20 +74,9 @@ function NearestResults({ nearest, load, onSelect, onSuggest }) {
   );
 }
 
-/** A category is searched at any zoom, unless nothing says where on Earth. */
-function canListPlaces({ filters, searchCamera, isFromMapCenter }) {
-  if (filters.categories.length === 0) return searchCamera.zoom >= MIN_PLACE_ZOOM;
-  return !isFromMapCenter || !isWorldView(searchCamera);
-}
-
-/**
- * Lists the matches nearest to the traveler, or to the map's centre once the map has left them.
- * For a screen reader it takes the place of the map.
- */
+/** Lists `nearest`, from `useNearestPlaces`. For a screen reader it takes the place of the map. */
 export default function NearestSheet({
-  placeIndex,
-  searchCamera,
-  size,
+  nearest,
   load,
   counts,
   onSelect,
@@ -105,21 +86,13 @@ export default function NearestSheet({
 }) {
   const { t } = useTranslation();
   const [filters] = useFilters();
-  const { position, status } = useDevicePosition();
-  const origin = isPositionNearView(position, searchCamera, size) ? position : searchCamera;
-  const isFromMapCenter = origin !== position;
-  const hasList = canListPlaces({ filters, searchCamera, isFromMapCenter });
-  const nearest = useNearestPlaces({
-    placeIndex,
-    origin,
-    filters,
-    canSearchFarther: hasList && load.status !== 'loading',
-  });
+  const { status } = useDevicePosition();
+  const { hasList, isFromMapCenter } = nearest;
 
   return (
     <MapSheet
       restingIndex={RESTING_LIST_INDEX}
-      screenHeight={size.height}
+
       accessory={
         <IconButton
           isFloating

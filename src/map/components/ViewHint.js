@@ -11,6 +11,7 @@ const ICONS = {
   zoomIn: 'material:magnify-plus-outline',
   failed: 'refresh',
   sparse: 'add-circle-outline',
+  outOfView: 'navigate-outline',
   noMatch: 'options-outline',
 };
 

@@ -1,3 +1,4 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +18,8 @@ const EXPANDED_GAP = 4;
 export function useMapLayout() {
   const { width, height } = useWindowDimensions();
   const safeTop = useSafeAreaInsets().top;
-  const [size, setSize] = useState({ width, height });
+  const tabBarHeight = useBottomTabBarHeight();
+  const [size, setSize] = useState({ width, height: height - tabBarHeight });
   const [listIndex, setListIndex] = useState(RESTING_LIST_INDEX);
 
   function handleLayout({ nativeEvent: { layout } }) {
