@@ -25,7 +25,7 @@ function ListHeader({ isSortedByDistance }) {
         <Banner
           icon="cloud-offline-outline"
           title={t('common.offline')}
-          message={t('favourites.offlineMessage')}
+          message={t('sync.offlineMessage')}
           style={styles.banner}
         />
       )}

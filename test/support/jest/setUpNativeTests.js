@@ -23,11 +23,13 @@ configure({ asyncUtilTimeout: 30_000 });
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
-// Answers from the emulators arrive at any time, so updates outside act() are normal here.
+// Answers from the emulators arrive at any time, so updates outside act() are normal here. So are two
+// navigation containers, when a test launches two devices.
+const EXPECTED_ERROR_PATTERN =
+  /not wrapped in act|not configured to support act|configured linking in multiple places/;
 const logError = console.error;
 console.error = (message, ...details) => {
-  if (!/not wrapped in act|not configured to support act/.test(String(message)))
-    logError(message, ...details);
+  if (!EXPECTED_ERROR_PATTERN.test(String(message))) logError(message, ...details);
 };
 
 // The bottom sheet looks up a native view, and the test renderer has none.
