@@ -75,3 +75,12 @@ test('the status holds until the next change and differs at it', () => {
     { numRuns: 500 },
   );
 });
+
+test('places with one schedule in different zones get their own status', () => {
+  const instant = new Date('2027-01-12T10:00+01:00');
+  const places = ['Europe/Berlin', 'America/New_York'].map((timeZone) =>
+    createPlaceWithHours('09:00-17:00', { timeZone }),
+  );
+
+  expect(places.map((place) => getOpenStatus(place, instant))).toEqual(['open', 'closed']);
+});

@@ -17,6 +17,7 @@ const SEASONAL = 's';
 
 const decodedSchedules = createBoundedCache(20_000);
 const decodedDayPatterns = createBoundedCache(20_000);
+const decodedExceptions = createBoundedCache(20_000);
 
 export function encodeDayPattern(segments) {
   return segments
@@ -62,29 +63,25 @@ export function encodeSchedule({
   return fields.join('|').replace(/\|+$/, '');
 }
 
-function parseException(text, patterns) {
-  const [range, patternIndex] = text.split('=');
-  const [firstOffset, lastOffset = firstOffset] = range.split('-');
-  return {
-    firstOffset: Number(firstOffset),
-    lastOffset: Number(lastOffset),
-    segments: patterns[patternIndex],
-  };
+function parseExceptions(text) {
+  return text.split(',').map((exceptionText) => {
+    const [range, patternIndex] = exceptionText.split('=');
+    const [firstOffset, lastOffset = firstOffset] = range.split('-').map(Number);
+    return { firstOffset, lastOffset, patternIndex };
+  });
 }
 
+// The open-now filter decodes thousands of schedules at once and needs one day of each. So day
+// patterns are parsed on demand, and they and the exception lists are shared between schedules.
 function parseSchedule(text) {
   const [week, patternList, holidays, firstDay, exceptionList, seasonal] = text.split('|');
-  const patterns = patternList
-    .split(',')
-    .map((pattern) => decodedDayPatterns.getOrCompute(pattern, parseDayPattern));
   return {
-    week: week.split('').map((patternIndex) => patterns[patternIndex]),
-    holidaySegments: patterns[holidays] ?? null,
+    week,
+    patterns: patternList.split(','),
+    holidays,
     mayDifferOnHolidays: holidays === HOLIDAYS_MAY_DIFFER,
     firstDayNumber: firstDay ? Number(firstDay) : null,
-    exceptions: exceptionList
-      ? exceptionList.split(',').map((exception) => parseException(exception, patterns))
-      : [],
+    exceptions: exceptionList ? decodedExceptions.getOrCompute(exceptionList, parseExceptions) : [],
     isSeasonal: seasonal === SEASONAL,
   };
 }
@@ -94,13 +91,22 @@ export function decodeSchedule(text) {
   return decodedSchedules.getOrCompute(text, parseSchedule);
 }
 
+function decodeDayPattern(text) {
+  return decodedDayPatterns.getOrCompute(text, parseDayPattern);
+}
+
 /** Returns the segments of one day. A day outside a dated schedule's range is unknown. */
-export function getDaySegments({ week, firstDayNumber, exceptions }, dayNumber) {
+export function getDaySegments({ week, patterns, firstDayNumber, exceptions }, dayNumber) {
   if (firstDayNumber !== null) {
     const offset = dayNumber - firstDayNumber;
     if (offset < 0 || offset >= DATED_DAY_COUNT) return UNKNOWN_DAY;
     const exception = exceptions.find(({ lastOffset }) => lastOffset >= offset);
-    if (exception && exception.firstOffset <= offset) return exception.segments;
+    if (exception?.firstOffset <= offset) return decodeDayPattern(patterns[exception.patternIndex]);
   }
-  return week[getWeekdayIndex(dayNumber)];
+  return decodeDayPattern(patterns[week[getWeekdayIndex(dayNumber)]]);
+}
+
+/** Returns the segments that all public holidays share, or null. */
+export function getHolidaySegments({ patterns, holidays }) {
+  return patterns[holidays] ? decodeDayPattern(patterns[holidays]) : null;
 }

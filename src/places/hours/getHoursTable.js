@@ -5,7 +5,11 @@ import {
   getWeekdayIndex,
   MINUTES_PER_DAY,
 } from '../../../functions/domain/localTime.js';
-import { decodeSchedule, getDaySegments } from '../../../functions/domain/schedule.js';
+import {
+  decodeSchedule,
+  getDaySegments,
+  getHolidaySegments,
+} from '../../../functions/domain/schedule.js';
 
 // Hours that run past midnight and end by this time belong to the evening before.
 const OVERNIGHT_END_MINUTE = 12 * 60;
@@ -65,7 +69,7 @@ function groupWeekdays(hoursByWeekday, { t, formatters }) {
   }));
 }
 
-function addHolidays(rows, { holidaySegments: segments }, context) {
+function addHolidays(rows, segments, context) {
   if (!segments) return rows;
   const hours = formatSpans(getSpans(segments, segments, segments), context);
   const lastRow = rows.at(-1);
@@ -101,7 +105,11 @@ export function getHoursTable(place, now, context) {
 
   return {
     todayHours: formatDay(schedule, today),
-    rows: addHolidays(groupWeekdays(hoursByWeekday, context), schedule, context),
+    rows: addHolidays(
+      groupWeekdays(hoursByWeekday, context),
+      getHolidaySegments(schedule),
+      context,
+    ),
     notes: [
       schedule.isSeasonal && t('hours.seasonalNote'),
       schedule.mayDifferOnHolidays && t('hours.holidayNote'),
