@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevicePosition } from '../../places/position/useDevicePosition.js';
 import BaseMap from '../../ui/map/BaseMap.js';
+import { useCenterOnInsetChange } from '../hooks/useCenterOnInsetChange.js';
 import { useFilters } from '../hooks/useFilters.js';
 import { useMapCamera } from '../hooks/useMapCamera.js';
 import { useMapLayout } from '../hooks/useMapLayout.js';
@@ -43,6 +44,7 @@ export default function AmenityMap({ navigation, route }) {
 
   const hasSelection = selection.length > 0;
   const insets = hasSelection ? layout.placeInsets : layout.listInsets;
+  useCenterOnInsetChange(mapRef, insets);
   const center = { lat: camera.lat, lon: camera.lon };
 
   async function showNearMe() {

@@ -47,21 +47,26 @@ function matchCategory(entries, category) {
 
 function matchEntries(entries, filters, instant) {
   const needsOpenStatus = filters.conditions.includes('open_now');
+  const conditions = filters.conditions.filter((condition) => condition !== 'open_now');
+  const traitFilters = { ...filters, conditions };
   const traitResults = new Map();
   const hoursVerdicts = new Map();
   const matches = [];
   const unknownEntries = [];
 
   function getHoursVerdict(hours) {
-    if (!hoursVerdicts.has(hours))
-      hoursVerdicts.set(hours, matchOpenStatus(getOpenStatus(hours, instant)));
-    return hoursVerdicts.get(hours);
+    let verdict = hoursVerdicts.get(hours);
+    if (verdict === undefined) {
+      verdict = matchOpenStatus(getOpenStatus(hours, instant));
+      hoursVerdicts.set(hours, verdict);
+    }
+    return verdict;
   }
 
   entries.forEach((entry) => {
     let result = traitResults.get(entry.traits);
     if (!result) {
-      result = matchTraits(entry.traits, filters);
+      result = matchTraits(entry.traits, traitFilters);
       traitResults.set(entry.traits, result);
     }
     if (result.verdict === VERDICT.mismatch) return;
