@@ -30,31 +30,15 @@ function findChangeMinute(schedule, localMinute, status) {
   return null;
 }
 
-/** Returns a memoised function from a schedule string to its status at instantMs in timeZone. */
-function createStatusLookup(instantMs, timeZone) {
-  const localMinute = getLocalMinute(instantMs, timeZone);
-  if (Number.isNaN(localMinute)) return () => 'unknown';
-  const statuses = new Map();
-  return (text) => {
-    if (!statuses.has(text)) statuses.set(text, getStatusAt(decodeSchedule(text), localMinute));
-    return statuses.get(text);
-  };
-}
-
-// A filter asks about one instant for thousands of places, which share a zone and few schedules.
-let latestQuery = {};
-
 /**
  * Returns 'open', 'closed' or 'unknown' at the Date instant, in the place's time zone or, when it
  * has none, the device's. Filters use this, because it skips the search for the next change.
  */
-export function getOpenStatus({ schedule, timeZone }, instant) {
-  if (!schedule) return 'unknown';
-  const instantMs = instant.getTime();
-  if (latestQuery.instantMs !== instantMs || latestQuery.timeZone !== timeZone) {
-    latestQuery = { instantMs, timeZone, lookUpStatus: createStatusLookup(instantMs, timeZone) };
-  }
-  return latestQuery.lookUpStatus(schedule);
+export function getOpenStatus(place, instant) {
+  if (!place.schedule) return 'unknown';
+  const localMinute = getLocalMinute(instant.getTime(), place.timeZone);
+  if (Number.isNaN(localMinute)) return 'unknown';
+  return getStatusAt(decodeSchedule(place.schedule), localMinute);
 }
 
 /**
