@@ -40,7 +40,8 @@ export async function deleteAccountData(uid) {
 
   await deleteFavourites(uid);
   await deleteOwnedTrips(uid);
-  await removeUserSharing({ uid, email: authUser?.email });
+  // Sign-up accepts any address, so invitations to an unverified one may be another person's.
+  await removeUserSharing({ uid, email: authUser?.emailVerified ? authUser.email : null });
   await anonymizeSuggestions(uid);
   await deleteAuthUser(uid);
 }

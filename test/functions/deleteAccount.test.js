@@ -8,7 +8,7 @@ import { encodeFavourite, getFavouriteId } from '../../functions/domain/favourit
 import { readFavouritePlaceIds, readProfile, seedFavourites } from '../support/accounts.js';
 import { createAccount, createGuestClient, createTravelerClient } from '../support/clients.js';
 import { createPlace } from '../support/createPlace.js';
-import { seedInvitation, seedMember, seedShareLink } from '../support/sharing.js';
+import { readMembers, seedInvitation, seedMember, seedShareLink } from '../support/sharing.js';
 import { approveSuggestion, getSuggestion, submitNewPlace } from '../support/suggestions.js';
 import {
   createSyncRequest,
@@ -170,6 +170,16 @@ test('a guest cannot call deleteAccount', async () => {
   await expect(createGuestClient().callFunction('deleteAccount')).rejects.toMatchObject({
     code: 'functions/unauthenticated',
   });
+});
+
+test('an invitation outlives an account that never verified its address', async () => {
+  const { uid, email } = await createAccount({ isEmailVerified: false });
+  const { tripId } = await seedTrip(await createAccount());
+  await seedInvitation(tripId, email);
+
+  await deleteAccountData(uid);
+
+  expect(await readMembers(tripId)).toMatchObject([{ inviteEmail: email, userId: null }]);
 });
 
 test('a sign-in older than five minutes deletes nothing', async () => {
