@@ -357,7 +357,7 @@ nav a {
     min-height: 0;
   }
   body {
-    background: none;
+    background: #fff;
     font-size: 10pt;
     print-color-adjust: exact;
   }
