@@ -35,13 +35,5 @@ const ROUTES = [
   },
 }));
 
-export const TAB_ROUTES = ['Map', 'Favourites', 'Trips', 'Profile'].map(
-  (name) =>
-    ROUTES.find((route) => route.name === name) ?? {
-      name,
-      component: function EmptyTab() {
-        return null;
-      },
-    },
-);
+export const TAB_ROUTES = ROUTES.filter((route) => route.isTab);
 export const STACK_ROUTES = ROUTES.filter((route) => !route.isTab);

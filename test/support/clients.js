@@ -77,7 +77,7 @@ export async function createAccount({
 }
 
 /** Returns a client that is signed in to `account`, merged with the account's fields. */
-export async function createSignedInClient(account) {
+async function createSignedInClient(account) {
   const client = createGuestClient();
   await signInWithEmailAndPassword(client.auth, account.email, account.password);
   return { ...client, ...account };

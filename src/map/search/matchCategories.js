@@ -4,24 +4,27 @@ import {
   isSearchableQuery,
   tokenizeSearchText,
 } from '../../../functions/domain/searchText.js';
+import { createI18n } from '../../i18n/createI18n.js';
 
 const MAX_MATCH_COUNT = 3;
-// Travelers abroad type the English word too.
-const FALLBACK_LANGUAGE = 'en';
 
-function getCategoryWords(category, t, language) {
-  return [...new Set([language, FALLBACK_LANGUAGE])].flatMap((lng) => [
-    t(`categories.${category}`, { lng }),
-    t(`category.${category}`, { lng }),
-    ...t(`search.keywords.${category}`, { lng }).split(/[,،、，]/),
-  ]);
+function getCategoryWords(category, t) {
+  return [
+    t(`categories.${category}`),
+    t(`category.${category}`),
+    ...t(`search.keywords.${category}`).split(/[,،、，]/),
+  ];
 }
 
 /** Returns `matchCategories(query)`: the categories that query names or begins to name. */
-export function createCategoryMatcher({ t, language }) {
+export function createCategoryMatcher(t) {
+  // Travelers abroad type the English word too.
+  const translators = [t, createI18n('en').t];
   const vocabulary = CATEGORIES.filter((category) => category !== 'other').map((category) => ({
     category,
-    words: getCategoryWords(category, t, language).map(foldSearchText),
+    words: translators
+      .flatMap((translate) => getCategoryWords(category, translate))
+      .map(foldSearchText),
   }));
 
   return function matchCategories(query) {

@@ -1,7 +1,7 @@
-import { createTextContext } from '../../../test/support/createTextContext.js';
+import { createI18n } from '../../i18n/createI18n.js';
 import { createCategoryMatcher } from './matchCategories.js';
 
-const matchCategories = createCategoryMatcher(createTextContext());
+const matchCategories = createCategoryMatcher(createI18n('en').t);
 
 test.each([
   ['toilet', ['toilet']],
@@ -16,4 +16,8 @@ test.each([
   ['t', []],
 ])('%j offers %j', (query, expectedCategories) => {
   expect(matchCategories(query)).toEqual(expectedCategories);
+});
+
+test.each(['Toiletten', 'restroom'])('%j offers toilets in the German app', (query) => {
+  expect(createCategoryMatcher(createI18n('de').t)(query)).toEqual(['toilet']);
 });

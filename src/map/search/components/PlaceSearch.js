@@ -41,11 +41,11 @@ function classifyQuery(query) {
  */
 export default function PlaceSearch({ onSelect, onSelectCategory, near, leading }) {
   const context = useTextContext();
-  const { t, language } = context;
+  const { t } = context;
   const { position } = useDevicePosition();
   const isConnected = useIsConnected();
   const { entries, addEntries } = useStore(useServices().searchHistoryStore);
-  const matchCategories = useMemo(() => createCategoryMatcher({ t, language }), [t, language]);
+  const matchCategories = useMemo(() => createCategoryMatcher(t), [t]);
   const [text, setText] = useState('');
   const query = text.trim();
   const queryKind = classifyQuery(query);
