@@ -9,7 +9,6 @@ import {
   expectPins,
   expectRows,
   getPointNorthOf,
-  listRowTitles,
   pressPin,
 } from '../support/mapQueries.js';
 
@@ -190,7 +189,7 @@ describe('nearest list', () => {
 
     await app.setDeviceState({ position: getPointNorthOf(TOWN, 500) });
 
-    expect(listRowTitles(app)).toEqual(['Old Well', 'Square toilets', 'Harbour Café']);
+    await expectRows(app, ['Old Well', 'Square toilets', 'Harbour Café']);
   });
 
   test('it is the same after a distant row was opened and closed', async () => {

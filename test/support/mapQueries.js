@@ -8,7 +8,7 @@ export function getPointNorthOf(origin, northMeters) {
 }
 
 /** Returns the sorted labels of the pins and clusters on the map. */
-export function listPinLabels(app) {
+function listPinLabels(app) {
   return app
     .queryAllByTestId(/^(pin|cluster)-/)
     .map((pin) => pin.props.accessibilityLabel)
@@ -16,7 +16,7 @@ export function listPinLabels(app) {
 }
 
 /** Returns the titles of the nearest list, top to bottom. */
-export function listRowTitles(app) {
+function listRowTitles(app) {
   return app
     .queryAllByTestId('place-row')
     .map((row) => row.props.accessibilityLabel.split(', ')[0]);
