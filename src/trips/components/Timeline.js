@@ -39,7 +39,7 @@ export default function Timeline({ trip, stops, editor, onOpenStop, ...listProps
   }
 
   async function handleDragEnd({ from, to, data }) {
-    if (from === to || droppedRows) return;
+    if (from === to || droppedRows || !editor) return;
     setDroppedRows(data);
     await moveRow(from, to);
     setDroppedRows(null);
