@@ -31,7 +31,8 @@ test('check 10: an approved new place shows as approved and appears on the map',
   await moderator.pressText(PLACE_NAME);
   await moderator.pressButton('Approve');
   await moderator.pressButton('Approve suggestion');
-  expect(await traveler.findByText('Approved')).toBeOnTheScreen();
+  // toBeOnTheScreen knows only the device that was launched last.
+  expect(await traveler.findAllByText('Approved')).toHaveLength(1);
 
   await traveler.pressButton('Back');
   await traveler.openTab('Map');

@@ -17,6 +17,33 @@ import {
 import { addTeardown } from '../support/teardown.js';
 import { waitUntil } from '../support/waitUntil.js';
 
+/** The document lies outside `suggestions`, where the emulator's trigger would export it too. */
+async function createExport(apiOptions) {
+  const fake = await createOsmApiFake();
+  addTeardown(fake.close);
+  const { url, accessToken } = fake;
+  const osmApi = createOsmApi({
+    apiUrl: url,
+    websiteUrl: url,
+    accessToken,
+    timeoutMs: 3000,
+    ...apiOptions,
+  });
+  const reference = await getDatabase()
+    .collection('untriggeredSuggestions')
+    .add(createSuggestion({ status: 'approved', osmExport: 'queued' }));
+
+  async function deliverTrigger(timeMs) {
+    await exportSuggestion(reference, osmApi, timeMs);
+    return (await reference.get()).data();
+  }
+  async function retryExport(timeMs) {
+    await reference.update({ osmExport: 'queued' });
+    return deliverTrigger(timeMs);
+  }
+  return { fake, deliverTrigger, retryExport };
+}
+
 describe('through the functions', () => {
   let moderator;
 
@@ -73,33 +100,6 @@ describe('against a faulty API', () => {
   beforeAll(() => {
     jest.spyOn(logger, 'warn').mockImplementation(() => {});
   });
-
-  /** The document lies outside `suggestions`, where the emulator's trigger would export it too. */
-  async function createExport(apiOptions) {
-    const fake = await createOsmApiFake();
-    addTeardown(fake.close);
-    const { url, accessToken } = fake;
-    const osmApi = createOsmApi({
-      apiUrl: url,
-      websiteUrl: url,
-      accessToken,
-      timeoutMs: 3000,
-      ...apiOptions,
-    });
-    const reference = await getDatabase()
-      .collection('untriggeredSuggestions')
-      .add(createSuggestion({ status: 'approved', osmExport: 'queued' }));
-
-    async function deliverTrigger(timeMs) {
-      await exportSuggestion(reference, osmApi, timeMs);
-      return (await reference.get()).data();
-    }
-    async function retryExport(timeMs) {
-      await reference.update({ osmExport: 'queued' });
-      return deliverTrigger(timeMs);
-    }
-    return { fake, deliverTrigger, retryExport };
-  }
 
   test('the note has an author, and the request names the app and its version', async () => {
     const { fake, deliverTrigger } = await createExport();
