@@ -4,6 +4,7 @@ import { handleRequest as submitSuggestion } from '../../../functions/suggestion
 import { getDatabase } from '../../../functions/common/admin.js';
 import { toPoint } from '../../sampleTown/layout.js';
 import { TEST_ACCOUNTS } from '../../seed/accounts.js';
+import { searchFor } from './search.js';
 
 const { traveler, moderator } = TEST_ACCOUNTS;
 const NEAR_TOILET = { permission: 'granted', position: toPoint({ east: 120, north: 90 }) };
@@ -21,11 +22,11 @@ async function startNewPlace(preview, categoryName) {
   await preview.pressText(categoryName);
 }
 
-async function startCorrection(preview, placeName) {
-  await preview.press(/^Search/);
-  await preview.page.getByRole('textbox').last().fill(placeName);
-  await preview.pressText(placeName);
-  await preview.press('Suggest correction');
+async function startCorrection(preview, placeName, resultTitle = placeName) {
+  await searchFor(preview, placeName);
+  await preview.pressText(resultTitle);
+  // The link lies below the fold of the half-open sheet.
+  await preview.page.getByRole('button', { name: 'Suggest correction' }).dispatchEvent('click');
   await preview.waitForText('This place is gone');
 }
 
@@ -99,6 +100,10 @@ const FORM_SCENES = [
       }),
   },
   { name: 'correction', prepare: (preview) => startCorrection(preview, 'Market Hall toilets') },
+  {
+    name: 'correction-facility',
+    prepare: (preview) => startCorrection(preview, 'City Library', 'Toilet in City Library'),
+  },
   {
     name: 'correction-removal',
     async prepare(preview) {
@@ -181,6 +186,17 @@ const REVIEW_SCENES = [
       await openReview(preview, 'Bus station WC');
       await preview.press('Reject');
       await preview.press('Reject suggestion');
+    },
+  },
+  // Retrying empties the list of failed exports, so this scene comes last.
+  {
+    name: 'review-queue-empty',
+    async prepare(preview) {
+      await openReview(preview, 'Vineyard stopover', 'Export failed');
+      await preview.press('Retry');
+      await preview.waitForText('View the OpenStreetMap note');
+      await preview.press('Back');
+      await preview.waitForText('Nothing here');
     },
   },
 ];

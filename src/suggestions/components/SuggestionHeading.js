@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getSuggestedPlace } from '../../../functions/domain/suggestion.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
+import { joinList } from '../../places/fieldValues.js';
 import Row from '../../ui/Row.js';
 import Tag from '../../ui/Tag.js';
+import Text from '../../ui/Text.js';
 import { SPACING } from '../../ui/theme/tokens.js';
+import { getFieldLabel } from '../fieldText.js';
+import { listChanges } from '../review/listChanges.js';
 import PlaceHeading from './PlaceHeading.js';
 
 const STATUS_TAGS = {
@@ -18,6 +22,12 @@ const EXPORT_TAGS = {
   sent: { tone: 'primary', icon: 'earth' },
   failed: { tone: 'danger', icon: 'alert-circle' },
 };
+
+function summarizeChanges(payload, t) {
+  const labels = listChanges(payload, null).map(({ field }) => getFieldLabel(t, field));
+  if ('lat' in payload) labels.push(t('suggestions.fields.position'));
+  return joinList([...new Set(labels)], t);
+}
 
 /** The place, kind, date and status of a suggestion. Only a moderator sees an unfinished export. */
 export default function SuggestionHeading({ suggestion, isForModerator, trailing }) {
@@ -34,6 +44,11 @@ export default function SuggestionHeading({ suggestion, isForModerator, trailing
       trailing={trailing}
       isPadded
     >
+      {kind === 'correction' && (
+        <Text variant="secondary" numberOfLines={2}>
+          {summarizeChanges(suggestion.payload, t)}
+        </Text>
+      )}
       <Row isWrapping gap={6} style={styles.tags}>
         <Tag label={t(`suggestions.status.${status}`)} {...STATUS_TAGS[status]} />
         {hasExportTag && (

@@ -51,6 +51,7 @@ function TimeInput({ control, name, ...textFieldProps }) {
     <TextField
       ref={field.ref}
       value={field.value}
+      placeholder="--:--"
       inputMode="numeric"
       maxLength={5}
       selectTextOnFocus
@@ -75,13 +76,11 @@ export default function PeriodInput({ control, name, onRemove }) {
           control={control}
           name={`${name}.opensAt`}
           label={t('suggestions.hours.opensAt')}
-          placeholder="08:00"
         />
         <TimeInput
           control={control}
           name={`${name}.closesAt`}
           label={t('suggestions.hours.closesAt')}
-          placeholder="18:00"
         />
         {onRemove && (
           <IconButton

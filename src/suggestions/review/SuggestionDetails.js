@@ -50,13 +50,13 @@ export default function SuggestionDetails({ suggestion, currentPlace }) {
           />
         )}
       </Card>
-      {kind === 'new' && status === 'pending' && <PossibleDuplicates newPlace={suggestedPlace} />}
-      {!isRemoval && <ChangeTable payload={payload} currentPlace={currentPlace} />}
       <PositionMap
         key={suggestion.revision}
         place={suggestedPlace}
         currentPoint={'lat' in payload ? place : null}
       />
+      {kind === 'new' && status === 'pending' && <PossibleDuplicates newPlace={suggestedPlace} />}
+      {!isRemoval && <ChangeTable payload={payload} currentPlace={currentPlace} />}
     </>
   );
 }
