@@ -13,25 +13,22 @@ function queryByKey(collectionName, searchKey) {
 
 async function readDocuments(query, limit) {
   const { docs } = await query.limit(limit).get();
-  return { documents: docs.map((snapshot) => snapshot.data()), isComplete: docs.length < limit };
+  return docs.map((snapshot) => snapshot.data());
 }
 
 /**
- * Reads a limited number of matches from anywhere. While a read is cut off by its limit, it reads
- * again in a smaller circle around `origin`, so a name with a million matches yields the near ones.
+ * Reads a limited number of matches from anywhere. When the limit cuts them off, it also reads a
+ * few from each circle around `origin`, so a name with a million matches yields the near ones.
  */
 async function readTowardsOrigin({ query, worldwideQuery = query, origin, radiiMeters }) {
-  let reads = [await readDocuments(worldwideQuery, WORLDWIDE_LIMIT)];
-  const documents = [...reads[0].documents];
-  for (const radiusMeters of origin ? radiiMeters : []) {
-    if (reads.every((read) => read.isComplete)) break;
-    const ranges = listCoveringRanges(origin, radiusMeters, MAX_RANGE_COUNT);
-    reads = await Promise.all(
-      ranges.map((range) => readDocuments(restrictToRange(query, range), RANGE_LIMIT)),
-    );
-    documents.push(...reads.flatMap((read) => read.documents));
-  }
-  return documents;
+  const worldwideDocuments = await readDocuments(worldwideQuery, WORLDWIDE_LIMIT);
+  if (!origin || worldwideDocuments.length < WORLDWIDE_LIMIT) return worldwideDocuments;
+  const nearDocumentLists = await Promise.all(
+    radiiMeters
+      .flatMap((radiusMeters) => listCoveringRanges(origin, radiusMeters, MAX_RANGE_COUNT))
+      .map((range) => readDocuments(restrictToRange(query, range), RANGE_LIMIT)),
+  );
+  return [...worldwideDocuments, ...nearDocumentLists.flat()];
 }
 
 /** Returns at most 140 `places` documents that have `searchKey`, possibly with duplicates. */
