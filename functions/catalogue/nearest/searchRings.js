@@ -1,8 +1,9 @@
 import { getDistanceMeters } from '../../domain/geometry.js';
 import { listCoveringRanges, subtractRanges } from '../geohashRanges.js';
 
-const RING_RADII_METERS = [300, 1000, 3000, 10_000, 25_000, 50_000, 100_000];
-const MAX_RANGE_COUNT = 16;
+const RING_RADII_METERS = [500, 2500, 10_000, 35_000, 100_000];
+// More ranges read fewer places outside the circle, but each is a query.
+const MAX_RANGE_COUNT = 9;
 
 /**
  * Reads all of `ranges` in parallel, sharing `maxReadCount` between them.
