@@ -73,7 +73,7 @@ async function dragStop({ page }, name, targetName) {
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);
-  await page.mouse.move(to.x, to.y, { steps: 20 });
+  await page.mouse.move(to.x, to.y, { steps: 60 });
 }
 
 async function openAddToTrip(preview) {
@@ -105,6 +105,7 @@ const TRIP_SCENES = {
     await openTrip(preview);
     await waitForAmenities(preview);
     await preview.scrollToText('Hochmoos boardwalk');
+    await preview.page.getByText('…', { exact: true }).last().waitFor({ state: 'detached' });
   },
   'trip-drag': async (preview) => {
     await TRIP_SCENES['trip-scrolled'](preview);

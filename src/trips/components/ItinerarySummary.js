@@ -9,8 +9,8 @@ import OfflinePlacesRow from './OfflinePlacesRow.js';
 import TripNotes from './TripNotes.js';
 import TripTotals from './TripTotals.js';
 
-/** The title, dates, totals and notes above a timeline. */
-export default function ItinerarySummary({ trip, stops, membersText, badge, banner }) {
+/** The title, dates, totals and notes above a timeline. Only a stored trip opens offline. */
+export default function ItinerarySummary({ trip, stops, isStored, membersText, badge, banner }) {
   const styles = useStyles();
   const { formatTripDates } = useTripDates();
   const subtitle = [formatTripDates(trip), membersText].filter(Boolean).join(' · ');
@@ -33,7 +33,7 @@ export default function ItinerarySummary({ trip, stops, membersText, badge, bann
       {stops.length > 0 && (
         <Card isList>
           <TripTotals stops={stops} currency={trip.currency} />
-          <OfflinePlacesRow stops={stops} />
+          {isStored && <OfflinePlacesRow stops={stops} />}
         </Card>
       )}
       {trip.notes !== '' && <TripNotes notes={trip.notes} />}

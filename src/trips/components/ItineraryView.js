@@ -74,7 +74,12 @@ export default function ItineraryView({
             ) : (
               <View style={{ height: insets.top + TOP_BAR_HEIGHT }} />
             )}
-            <ItinerarySummary trip={trip} stops={stops} {...summaryProps} />
+            <ItinerarySummary
+              trip={trip}
+              stops={stops}
+              isStored={Boolean(tripId)}
+              {...summaryProps}
+            />
           </View>
         }
         ListEmptyComponent={<EmptyItinerary editor={editor} />}

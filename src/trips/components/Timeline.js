@@ -11,8 +11,8 @@ import DayHeading from './DayHeading.js';
 import StopRow from './StopRow.js';
 import { TOP_BAR_HEIGHT } from './TopBar.js';
 
-// The list's pan gesture would otherwise take over scrolling and the iOS back swipe.
-const DRAG_ACTIVATION_DISTANCE = 20;
+// The list's pan gesture yields to scrolling and the iOS back swipe until a row is lifted.
+const PAN_ACTIVATION_DISTANCE = { idle: 20, lifted: 1 };
 const AUTOSCROLL_THRESHOLD = 2 * TOP_BAR_HEIGHT;
 
 /**
@@ -29,6 +29,8 @@ export default function Timeline({ trip, stops, editor, onOpenStop, ...listProps
     () => buildTimelineRows(stops, isEditable ? listTripDates({ startDate, endDate }) : []),
     [stops, isEditable, startDate, endDate],
   );
+  // The list abandons a drag without an event when its rows change.
+  const [rowsAtDragBegin, setRowsAtDragBegin] = useState(null);
   // The order of a drop shows until the move is saved.
   const [droppedRows, setDroppedRows] = useState(null);
   const { visibleStops, handleViewableItemsChanged } = useVisibleStops(rows);
@@ -38,7 +40,13 @@ export default function Timeline({ trip, stops, editor, onOpenStop, ...listProps
     return editor.moveStop(rows[fromIndex].stop, getDropTarget(rows, fromIndex, toIndex));
   }
 
+  function handleDragBegin() {
+    haptics.playImpact();
+    setRowsAtDragBegin(rows);
+  }
+
   async function handleDragEnd({ from, to, data }) {
+    setRowsAtDragBegin(null);
     if (from === to || droppedRows || !editor) return;
     setDroppedRows(data);
     await moveRow(from, to);
@@ -88,9 +96,9 @@ export default function Timeline({ trip, stops, editor, onOpenStop, ...listProps
       keyExtractor={(row) => row.key}
       renderItem={renderRow}
       windowSize={7}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={PAN_ACTIVATION_DISTANCE[rowsAtDragBegin === rows ? 'lifted' : 'idle']}
       autoscrollThreshold={AUTOSCROLL_THRESHOLD}
-      onDragBegin={() => haptics.playImpact()}
+      onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => haptics.playImpact()}
       onDragEnd={handleDragEnd}
       onViewableItemsChanged={handleViewableItemsChanged}
