@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useSession } from '../account/hooks/useSession.js';
 import { logUnlessOffline } from '../account/services/accountErrors.js';
 import { useServices } from '../core/ServicesContext.js';
+import QueueGate from '../offline/QueueGate.js';
 import Button from '../ui/Button.js';
 import EmptyState from '../ui/EmptyState.js';
 import ErrorState from '../ui/ErrorState.js';
@@ -50,7 +51,7 @@ export default function FavouriteListScreen({ navigation }) {
 
   return (
     <Screen isTab title={t('tabs.Favourites')} isScrollable={!hasFavourites}>
-      {renderContent()}
+      <QueueGate>{renderContent()}</QueueGate>
     </Screen>
   );
 }

@@ -1,7 +1,22 @@
 // require() inside a function keeps a locale unevaluated until it is chosen.
 export const LOCALE_LOADERS = {
   ar: () => require('./locales/ar.json'),
+  cs: () => require('./locales/cs.json'),
+  da: () => require('./locales/da.json'),
   de: () => require('./locales/de.json'),
   en: () => require('./locales/en.json'),
+  es: () => require('./locales/es.json'),
+  fr: () => require('./locales/fr.json'),
+  it: () => require('./locales/it.json'),
   ja: () => require('./locales/ja.json'),
+  ko: () => require('./locales/ko.json'),
+  nb: () => require('./locales/nb.json'),
+  nl: () => require('./locales/nl.json'),
+  pl: () => require('./locales/pl.json'),
+  pt: () => require('./locales/pt.json'),
+  ru: () => require('./locales/ru.json'),
+  sv: () => require('./locales/sv.json'),
+  th: () => require('./locales/th.json'),
+  uk: () => require('./locales/uk.json'),
+  zh: () => require('./locales/zh.json'),
 };

@@ -41,6 +41,12 @@ export function createOperationQueue({ storage, clock, device }) {
     await Promise.all([closing, current?.loading]);
   }
 
+  /** Reads the queue again after `loadError`. */
+  function retryLoad() {
+    store.setState(CLOSED_STATE);
+    current.loading = loadUserQueue({ userId: current.userId, userStorage: current.userStorage });
+  }
+
   /**
    * Stores `{ entity, entityId, op, body }` drafts, all or none, and resolves when they are on
    * disk. Further properties of a draft are kept.
@@ -75,5 +81,5 @@ export function createOperationQueue({ storage, clock, device }) {
     };
   }
 
-  return { store, setUser, enqueue, followUser };
+  return { store, setUser, retryLoad, enqueue, followUser };
 }

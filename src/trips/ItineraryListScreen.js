@@ -4,6 +4,7 @@ import { useRequireAccount } from '../account/hooks/useRequireAccount.js';
 import { useSession } from '../account/hooks/useSession.js';
 import { useServices } from '../core/ServicesContext.js';
 import { useAsyncAction } from '../core/useAsyncAction.js';
+import QueueGate from '../offline/QueueGate.js';
 import Button from '../ui/Button.js';
 import EmptyState from '../ui/EmptyState.js';
 import Screen from '../ui/Screen.js';
@@ -59,36 +60,38 @@ function AccountTripList({ navigation, InvitationList, onCreate, onImport }) {
         )
       }
     >
-      <TripSectionList
-        trips={trips}
-        renderTrip={(trip) => (
-          <TripCard trip={trip} onPress={() => navigation.navigate('Trip', { tripId: trip.id })}>
-            <RoleTag role={trip.role} />
-            <SyncBadge trip={trip} isPressable={false} />
-          </TripCard>
-        )}
-        refreshing={refresh.isPending}
-        onRefresh={refresh.runAction}
-        bottomPadding={hasTrips ? FLOATING_BUTTON_CLEARANCE : 0}
-        ListHeaderComponent={
-          <View style={styles.notices}>
-            {isOffline && <OfflineBanner />}
-            <ConflictBanner />
-            {InvitationList && <InvitationList />}
-          </View>
-        }
-        ListEmptyComponent={
-          isLoading ? (
-            <Skeleton thumbnailSize={THUMBNAIL_SIZE} />
-          ) : (
-            <EmptyTripList
-              message={t('tripList.emptyMessage')}
-              onCreate={onCreate}
-              onImport={onImport}
-            />
-          )
-        }
-      />
+      <QueueGate>
+        <TripSectionList
+          trips={trips}
+          renderTrip={(trip) => (
+            <TripCard trip={trip} onPress={() => navigation.navigate('Trip', { tripId: trip.id })}>
+              <RoleTag role={trip.role} />
+              <SyncBadge trip={trip} isPressable={false} />
+            </TripCard>
+          )}
+          refreshing={refresh.isPending}
+          onRefresh={refresh.runAction}
+          bottomPadding={hasTrips ? FLOATING_BUTTON_CLEARANCE : 0}
+          ListHeaderComponent={
+            <View style={styles.notices}>
+              {isOffline && <OfflineBanner />}
+              <ConflictBanner />
+              {InvitationList && <InvitationList />}
+            </View>
+          }
+          ListEmptyComponent={
+            isLoading ? (
+              <Skeleton thumbnailSize={THUMBNAIL_SIZE} />
+            ) : (
+              <EmptyTripList
+                message={t('tripList.emptyMessage')}
+                onCreate={onCreate}
+                onImport={onImport}
+              />
+            )
+          }
+        />
+      </QueueGate>
       {hasTrips && <FloatingAddButton label={t('tripList.newTrip')} onPress={onCreate} />}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { createAccount } from '../support/clients.js';
+import { createMemoryStorage } from '../support/createMemoryStorage.js';
 import { launchApp } from '../support/launchApp.js';
 
 const ARABIC_LOCALE = { languageTag: 'ar-EG', languageCode: 'ar', regionCode: 'EG' };
@@ -31,4 +32,20 @@ test('the session survives a restart without a connection', async () => {
   await waitFor(() =>
     expect(restartedApp.adapters.backend.auth.currentUser?.uid).toBe(account.uid),
   );
+});
+
+test.each([
+  ['Trips', 'Plan your first trip'],
+  ['Favourites', 'Save places from the map'],
+])('%s loads on Retry after storage could not be read', async (tabName, emptyTitle) => {
+  const storage = createMemoryStorage();
+  const getAllKeys = jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('I/O error'));
+  const app = await launchApp({ account: await createAccount(), storage });
+  await app.openTab(tabName);
+  await app.findByText('That did not load');
+
+  getAllKeys.mockRestore();
+  await app.pressButton('Retry');
+
+  expect(await app.findByText(emptyTitle)).toBeTruthy();
 });
