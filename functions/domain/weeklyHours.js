@@ -1,4 +1,5 @@
 // The subset of OpenStreetMap's opening_hours syntax that the day-and-time editor reads and writes.
+import anyAscii from 'any-ascii';
 
 /**
  * @typedef {object} WeeklyHours
@@ -19,9 +20,9 @@ const RULE_PATTERN = new RegExp(
 );
 const ADDITIONAL_RULE_SEPARATOR = /(?<=\d),(?=[A-Z])/;
 
-/** Returns `HH:MM` for typed text such as `8`, `830`, `8.30` or `24:00`, or null. */
+/** Returns `HH:MM` for typed text such as `8`, `830`, `8.30` or `24:00`, in any script, or null. */
 export function parseTimeOfDay(text) {
-  const match = /^(\d{1,2}?)(?:[:.,]?([0-5]\d))?$/.exec(text.trim());
+  const match = /^(\d{1,2}?)(?:[:.,]?([0-5]\d))?$/.exec(anyAscii(text).trim());
   if (!match) return null;
   const time = `${match[1].padStart(2, '0')}:${match[2] ?? '00'}`;
   return time <= '24:00' ? time : null;

@@ -27,6 +27,8 @@ describe('parseTimeOfDay', () => {
     ['8.30', '08:30'],
     [' 18:05 ', '18:05'],
     ['24:00', '24:00'],
+    ['٨٣٠', '08:30'],
+    ['１８：００', '18:00'],
   ])('reads %j as %s', (text, expectedTime) => {
     expect(parseTimeOfDay(text)).toBe(expectedTime);
   });

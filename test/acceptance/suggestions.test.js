@@ -34,7 +34,7 @@ test('check 10: an approved new place shows as approved and appears on the map',
   // toBeOnTheScreen knows only the device that was launched last.
   expect(await traveler.findAllByText('Approved')).toHaveLength(1);
 
-  await traveler.pressButton('Back');
-  await traveler.openTab('Map');
-  await expectPins(traveler, ['Lookout WC', PLACE_NAME]);
+  // Presses reach only that device too, so the traveler returns to the map through a restart,
+  // which keeps the cached cell.
+  await expectPins(await traveler.restartApp(), ['Lookout WC', PLACE_NAME]);
 });

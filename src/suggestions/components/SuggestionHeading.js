@@ -8,7 +8,7 @@ import Tag from '../../ui/Tag.js';
 import Text from '../../ui/Text.js';
 import { SPACING } from '../../ui/theme/tokens.js';
 import { getFieldLabel } from '../fieldText.js';
-import { listChanges } from '../review/listChanges.js';
+import { listChanges } from '../listChanges.js';
 import PlaceHeading from './PlaceHeading.js';
 
 const STATUS_TAGS = {

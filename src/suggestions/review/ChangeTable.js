@@ -7,7 +7,7 @@ import Card from '../../ui/Card.js';
 import Text from '../../ui/Text.js';
 import { SPACING } from '../../ui/theme/tokens.js';
 import { formatFieldValue, getFieldLabel } from '../fieldText.js';
-import { listChanges } from './listChanges.js';
+import { listChanges } from '../listChanges.js';
 
 function ChangeRow({ label, currentText, suggestedText, hint }) {
   const { t } = useTranslation();

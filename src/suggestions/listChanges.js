@@ -1,6 +1,6 @@
 import isEqual from 'lodash.isequal';
-import { getFacility } from '../../../functions/domain/place.js';
-import { DETAIL_FIELDS, getFieldValue } from '../../../functions/domain/suggestionFields.js';
+import { getFacility } from '../../functions/domain/place.js';
+import { DETAIL_FIELDS, getFieldValue } from '../../functions/domain/suggestionFields.js';
 
 function compareFields(suggested, current, facilityCategory) {
   return ['category', ...DETAIL_FIELDS]

@@ -1,4 +1,4 @@
-import { createPlace } from '../../../test/support/createPlace.js';
+import { createPlace } from '../../test/support/createPlace.js';
 import { listChanges } from './listChanges.js';
 
 test('a field is compared with the current place', () => {
