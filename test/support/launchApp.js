@@ -19,6 +19,7 @@ simulateNativeMap();
 /**
  * Renders the whole app on a simulated phone against the emulators. Each call is another device.
  * Returns the Testing Library queries, the actions of `createUserActions`, and the controls below.
+ * Testing Library delivers presses only to the device that was launched last.
  *
  * @param {object} [options] Also takes the state of `createSimulatedDevice`: position, timeMs, …
  * @param {{email, password}} [options.account] Signs in before the app starts.
