@@ -54,7 +54,7 @@ export default function createAppConfig({ projectRoot }) {
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     locales: Object.fromEntries(
-      ['en'].map((locale) => [
+      LOCALES.map((locale) => [
         locale,
         { ios: { NSLocationWhenInUseUsageDescription: readLocationPrompt(locale) } },
       ]),

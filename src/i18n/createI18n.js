@@ -8,7 +8,7 @@ export function createI18n(locale) {
   i18n.init({
     lng: locale,
     fallbackLng: false,
-    resources: { [locale]: { translation: (LOCALE_LOADERS[locale] ?? LOCALE_LOADERS.en)() } },
+    resources: { [locale]: { translation: LOCALE_LOADERS[locale]() } },
     initAsync: false,
     // React Native renders values as text; a value that looks like a placeholder stays literal.
     interpolation: { escapeValue: false, skipOnVariables: true },
