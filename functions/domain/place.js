@@ -29,7 +29,8 @@
  * @property {Object<string, string>} [localizedNames] By language code; only if not equal to `name`.
  * @property {string} [brand]
  * @property {string} [operator]
- * @property {string} [subtype] One of `SUBTYPES`; a more exact label than `category`.
+ * @property {string} [subtype] A more exact label than `category`, such as `police`; the values
+ *   are in scripts/osm/tags/kinds.js.
  * @property {string} [surveyDate] `YYYY-MM-DD` on which a mapper last checked the place.
  * @property {string} [feeCondition] Free text that says when the fee applies.
  * @property {string} [wheelchairDescription] Free text.
@@ -96,27 +97,6 @@ export const SOCKET_TYPES = [
   'tesla_supercharger',
   'nacs',
   'schuko',
-];
-export const SUBTYPES = [
-  'urinal', // toilet
-  'water_point', // water
-  'backcountry', // campsite
-  'group_only',
-  'bicycle_charger', // ev_charger
-  'convenience', // supermarket
-  'hospital', // emergency
-  'police',
-  'fire_station',
-  'ambulance_station',
-  'mountain_rescue',
-  'defibrillator',
-  'emergency_phone',
-  'dump_station', // other
-  'bicycle_repair',
-  'compressed_air',
-  'waste_disposal',
-  'bottled_gas',
-  'picnic_site',
 ];
 
 export const UNKNOWN_FACILITY = {
