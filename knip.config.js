@@ -9,7 +9,6 @@ export default {
       // jest.config.js passes these to babel-jest as options.
       ignoreDependencies: [
         ...IMPLIED_DEPENDENCIES,
-        '@babel/core',
         '@babel/preset-env',
         'babel-plugin-transform-import-meta',
       ],

@@ -1,6 +1,6 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 
-export const PUBLIC_BASE_URL = defineString('PUBLIC_BASE_URL', {
+const PUBLIC_BASE_URL = defineString('PUBLIC_BASE_URL', {
   description: 'https address of the serveWebsite function, such as https://go.example.com',
 });
 export const MAIL_FROM = defineString('MAIL_FROM', {
