@@ -17,12 +17,12 @@ function getPlaceIds(stops) {
 export function createStopPlaces({ operationQueue, tripStore, fetchPlace, clock }) {
   const store = createStore(() => ({ snapshots: {} }));
   const limit = pLimit(MAX_CONCURRENT_FETCH_COUNT);
-  let current = null;
+  let currentUser = null;
 
   async function saveSnapshot(user, placeId, place) {
     const snapshot = { place, fetchedAt: clock.getTimeMs() };
     await user.userStorage.writeRecords([[KEY_PREFIX + placeId, snapshot]]);
-    if (user !== current) return;
+    if (user !== currentUser) return;
     store.setState(({ snapshots }) => ({ snapshots: { ...snapshots, [placeId]: snapshot } }));
   }
 
@@ -36,18 +36,20 @@ export function createStopPlaces({ operationQueue, tripStore, fetchPlace, clock 
 
   /** Stores the snapshot of a place that the traveler picked. A failure leaves it to a refresh. */
   async function savePlace(place) {
-    await saveSnapshot(current, place.id, place).catch(console.warn);
+    await saveSnapshot(currentUser, place.id, place).catch(console.warn);
   }
 
   /** Fetches the places of `stops` whose snapshot is missing or old. A failure keeps the old one. */
   async function refreshPlaces(stops) {
     const placeIds = [...getPlaceIds(stops)];
-    await Promise.allSettled(placeIds.map((placeId) => limit(refreshSnapshot, current, placeId)));
+    await Promise.allSettled(
+      placeIds.map((placeId) => limit(refreshSnapshot, currentUser, placeId)),
+    );
   }
 
   async function loadSnapshots(userStorage) {
     const records = await userStorage.readRecords(KEY_PREFIX);
-    if (current?.userStorage !== userStorage) return;
+    if (currentUser?.userStorage !== userStorage) return;
     const entries = records.map(([key, snapshot]) => [key.slice(KEY_PREFIX.length), snapshot]);
     store.setState(({ snapshots }) => ({
       snapshots: { ...Object.fromEntries(entries), ...snapshots },
@@ -56,20 +58,25 @@ export function createStopPlaces({ operationQueue, tripStore, fetchPlace, clock 
 
   async function removeUnusedSnapshots(user) {
     await user.loading;
+    if (user !== currentUser) return;
     const trips = Object.values(tripStore.getState().tripsById);
     const usedIds = getPlaceIds(trips.flatMap(({ stops }) => stops));
-    const unusedIds = Object.keys(store.getState().snapshots).filter((id) => !usedIds.has(id));
+    const entries = Object.entries(store.getState().snapshots);
+    const unusedIds = entries.map(([id]) => id).filter((id) => !usedIds.has(id));
+    // A snapshot left in memory would stop `refreshSnapshot` from storing it again.
+    store.setState({ snapshots: Object.fromEntries(entries.filter(([id]) => usedIds.has(id))) });
     await user.userStorage.removeRecords(unusedIds.map((placeId) => KEY_PREFIX + placeId));
   }
 
   function startForUser({ userStorage }) {
-    current = { userStorage, loading: loadSnapshots(userStorage).catch(console.warn) };
+    currentUser = { userStorage, loading: loadSnapshots(userStorage).catch(console.warn) };
     const unsubscribe = tripStore.subscribe(({ isComplete }, previous) => {
-      if (isComplete && !previous.isComplete) removeUnusedSnapshots(current).catch(console.warn);
+      if (isComplete && !previous.isComplete)
+        removeUnusedSnapshots(currentUser).catch(console.warn);
     });
     return () => {
       unsubscribe();
-      current = null;
+      currentUser = null;
       store.setState({ snapshots: {} });
     };
   }

@@ -48,3 +48,15 @@ test('a snapshot that no stop uses is removed', async () => {
 
   await waitUntil(async () => expect(await storage.getAllKeys()).toEqual([]));
 });
+
+test('a removed snapshot is stored again when a stop links to its place', async () => {
+  const storage = await createStorageWithSnapshot();
+  const fetchPlace = async () => PLACE;
+  const { tripStore, refreshPlaces } = await startStopPlaces({ storage, fetchPlace });
+  tripStore.setState({ isComplete: true });
+  await waitUntil(async () => expect(await storage.getAllKeys()).toEqual([]));
+
+  await refreshPlaces(STOPS);
+
+  expect(await storage.getAllKeys()).toEqual([expect.stringContaining(PLACE.id)]);
+});
