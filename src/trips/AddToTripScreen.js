@@ -19,6 +19,7 @@ import TripSectionList from './components/TripSectionList.js';
 import { useErrorSnackbar } from './hooks/useErrorSnackbar.js';
 import { getDefaultStopDate } from './services/timeline.js';
 import { useTrips } from './sync/useTrips.js';
+import { truncateText } from './services/truncateText.js';
 
 const THUMBNAIL_SIZE = 56;
 
@@ -30,7 +31,7 @@ export default function AddToTripScreen({ route, navigation }) {
   const { trips, isLoading, isOffline } = useTrips();
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
-  const name = usePlaceTitle(place, category).slice(0, MAX_STOP_NAME_LENGTH);
+  const name = truncateText(usePlaceTitle(place, category), MAX_STOP_NAME_LENGTH);
   const stop = { name, lat: place.lat, lon: place.lon, placeId: place.id, place };
 
   const { runAction, isPending, error } = useAsyncAction(async (trip) => {

@@ -4,12 +4,7 @@ import {
   MAX_STOP_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../../../functions/domain/trip.js';
-
-/** Shortens `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
-function truncateText(text, maxLength) {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
+import { truncateText } from '../services/truncateText.js';
 
 function createStopFields({ name, lat, lon, note }) {
   return {

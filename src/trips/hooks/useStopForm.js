@@ -13,6 +13,7 @@ import { pickDirtyValues } from '../services/pickDirtyValues.js';
 import { createStopFormSchema, getStopFields, getStopFormValues } from '../services/stopForm.js';
 import { getIndexAfterDateChange, getInsertionIndex } from '../services/timeline.js';
 import { useStopPlace } from '../sync/useStopPlace.js';
+import { truncateText } from '../services/truncateText.js';
 
 const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
@@ -42,7 +43,7 @@ export function useStopForm(trip, stop) {
     setValue('point', formatCoordinates(point), SET_OPTIONS);
     linkPlace(place);
     if (!name || !['', suggestedNameRef.current].includes(getValues('name'))) return;
-    suggestedNameRef.current = name.slice(0, MAX_STOP_NAME_LENGTH);
+    suggestedNameRef.current = truncateText(name, MAX_STOP_NAME_LENGTH);
     setValue('name', suggestedNameRef.current, SET_OPTIONS);
   }
 

@@ -6,6 +6,7 @@ import { useConfirmation } from '../../ui/useConfirmation.js';
 import { useSnackbar } from '../../ui/useSnackbar.js';
 import { useExportGpx } from '../gpx/useExportGpx.js';
 import { useErrorSnackbar } from './useErrorSnackbar.js';
+import { truncateText } from '../services/truncateText.js';
 
 /** Returns the ActionMenu actions that the user's role allows on `trip`. */
 export function useTripMenuActions(trip) {
@@ -21,7 +22,7 @@ export function useTripMenuActions(trip) {
   async function duplicateTrip() {
     const suffixLength = t('trip.copyTitle', { title: '' }).length;
     const title = t('trip.copyTitle', {
-      title: trip.title.slice(0, MAX_TITLE_LENGTH - suffixLength),
+      title: truncateText(trip.title, MAX_TITLE_LENGTH - suffixLength, ''),
     });
     navigation.replace('Trip', { tripId: await tripService.duplicateTrip(trip.id, { title }) });
     showSnackbar({ message: t('trip.duplicated') });
