@@ -38,6 +38,7 @@ export default function PersonRow({ icon, title, subtitle, role, statusTag, menu
     <>
       <Touchable
         accessibilityHint={t('common.more')}
+        aria-busy={isPending}
         isDisabled={isPending}
         onPress={() => setIsMenuVisible(true)}
         style={styles.row}

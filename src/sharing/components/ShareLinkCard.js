@@ -97,6 +97,7 @@ export default function ShareLinkCard({ trip, link }) {
           icon="unlink-outline"
           title={t('sharing.link.revoke')}
           isDanger
+          aria-busy={revokeAction.isPending}
           isDisabled={revokeAction.isPending}
           trailing={null}
           onPress={() => revokeAction.runAction(revokeLink)}

@@ -38,6 +38,7 @@ export default function CategoryField({ control }) {
             leading={<CategoryDisc category={field.value} size={32} />}
             title={t(`category.${field.value}`)}
             trailing={<Icon name="chevron-down" size={16} color="textMuted" />}
+            aria-expanded={false}
             onPress={() => setIsExpanded(true)}
           />
         </Card>
@@ -47,7 +48,11 @@ export default function CategoryField({ control }) {
 
   return (
     <Field label={t('suggestions.form.categoryQuestion')}>
-      <View role="radiogroup" style={styles.grid}>
+      <View
+        role="radiogroup"
+        aria-label={t('suggestions.form.categoryQuestion')}
+        style={styles.grid}
+      >
         {CATEGORIES.map((category) => (
           <Touchable
             key={category}

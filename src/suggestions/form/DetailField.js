@@ -52,7 +52,7 @@ function PaymentField({ control, name, label }) {
   const { field } = useController({ control, name });
   return (
     <Field label={label}>
-      <Row isWrapping>
+      <Row isWrapping role="group" aria-label={label}>
         {PAYMENT_METHODS.map((method) => (
           <Chip
             key={method}

@@ -10,7 +10,12 @@ export default function SourceTile({ icon, label, isLoading = false, onPress }) 
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={label} aria-busy={isLoading} onPress={onPress} style={styles.tile}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      onPress={isLoading ? undefined : onPress}
+      style={styles.tile}
+    >
       {isLoading ? (
         <ActivityIndicator color={colors.onPrimaryContainer} />
       ) : (

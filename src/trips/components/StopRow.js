@@ -72,6 +72,7 @@ function StopRow({
           {onDrag && (
             <Pressable
               aria-hidden
+              accessible={false}
               delayLongPress={DRAG_DELAY_MS}
               onLongPress={onDrag}
               style={styles.handle}

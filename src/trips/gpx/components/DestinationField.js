@@ -31,7 +31,7 @@ export default function DestinationField({ tripId, onChange }) {
         onPress={() => setIsOpen(true)}
       />
       <ModalSheet isVisible={isOpen} title={t('gpx.destination')} onClose={() => setIsOpen(false)}>
-        <Card isList role="radiogroup">
+        <Card isList role="radiogroup" aria-label={t('gpx.destination')}>
           {options.map(({ id, title }) => (
             <RadioRow
               key={id ?? 'new'}
