@@ -16,7 +16,7 @@ export default function SharedTripScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { token } = route.params;
   const isConnected = useIsConnected();
-  const { data: sharedTrip, error, reload } = useSharedTrip(token);
+  const { data: sharedTrip, error, reloadData } = useSharedTrip(token);
 
   if (sharedTrip) {
     return (
@@ -24,7 +24,7 @@ export default function SharedTripScreen({ navigation, route }) {
         trip={sharedTrip.trip}
         stops={sharedTrip.trip.stops}
         badge={<Tag icon="link-outline" tone="primary" label={t('sharing.visitor.title')} />}
-        footer={<VisitorActions token={token} sharedTrip={sharedTrip} onChange={reload} />}
+        footer={<VisitorActions token={token} sharedTrip={sharedTrip} onChange={reloadData} />}
       />
     );
   }
@@ -32,7 +32,11 @@ export default function SharedTripScreen({ navigation, route }) {
 
   function renderFailure() {
     if (error?.details?.reason !== 'link-invalid') {
-      return isConnected ? <ErrorState error={error} onRetry={reload} /> : <NeedsConnectionState />;
+      return isConnected ? (
+        <ErrorState error={error} onRetry={reloadData} />
+      ) : (
+        <NeedsConnectionState />
+      );
     }
     return (
       <EmptyState

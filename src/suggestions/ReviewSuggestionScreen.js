@@ -26,8 +26,8 @@ function PlaceholderScreen({ error, onRetry }) {
 
 function PendingScreen({ suggestion }) {
   const { t } = useTranslation();
-  const { isLoading, place, error, retry } = useCurrentPlace(suggestion.placeId);
-  if (isLoading || error) return <PlaceholderScreen error={error} onRetry={retry} />;
+  const { isLoading, place, error, retryLoad } = useCurrentPlace(suggestion.placeId);
+  if (isLoading || error) return <PlaceholderScreen error={error} onRetry={retryLoad} />;
 
   const isPlaceMissing = suggestion.kind === 'correction' && !place;
   return (
@@ -74,8 +74,8 @@ function LiveSuggestion({ suggestionId }) {
     () => doc(firestore, 'suggestions', suggestionId),
     [firestore, suggestionId],
   );
-  const { snapshot, error, retry } = useSnapshot(reference);
-  if (!snapshot?.exists()) return <PlaceholderScreen error={error} onRetry={retry} />;
+  const { snapshot, error, retryLoad } = useSnapshot(reference);
+  if (!snapshot?.exists()) return <PlaceholderScreen error={error} onRetry={retryLoad} />;
 
   const suggestion = parseSuggestionSnapshot(snapshot);
   return suggestion.status === 'pending' ? (

@@ -4,7 +4,7 @@ import { createSuggestionService } from './services/createSuggestionService.js';
 export function createSuggestionServices({ adapters: { backend, clock }, placeRepository }) {
   const suggestionService = createSuggestionService({ backend, clock, placeRepository });
 
-  function start() {
+  function startApprovalWatcher() {
     let stopWatching = null;
     const unsubscribe = onAuthStateChanged(backend.auth, (user) => {
       stopWatching?.();
@@ -16,5 +16,5 @@ export function createSuggestionServices({ adapters: { backend, clock }, placeRe
     };
   }
 
-  return { suggestionService, start };
+  return { suggestionService, start: startApprovalWatcher };
 }

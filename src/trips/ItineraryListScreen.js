@@ -40,7 +40,7 @@ function AccountTripList({ navigation, InvitationList, onCreate, onImport }) {
   const { tripService } = useServices();
   const { trips, isLoading, isOffline } = useTrips();
   // A failed refresh shows as the offline banner.
-  const refresh = useAsyncAction(tripService.flushTrips);
+  const refreshAction = useAsyncAction(tripService.flushTrips);
   const hasTrips = trips.length > 0;
 
   return (
@@ -69,8 +69,8 @@ function AccountTripList({ navigation, InvitationList, onCreate, onImport }) {
               <SyncBadge trip={trip} isPressable={false} />
             </TripCard>
           )}
-          refreshing={refresh.isPending}
-          onRefresh={refresh.runAction}
+          refreshing={refreshAction.isPending}
+          onRefresh={refreshAction.runAction}
           bottomPadding={hasTrips ? FLOATING_BUTTON_CLEARANCE : 0}
           ListHeaderComponent={
             <View style={styles.notices}>

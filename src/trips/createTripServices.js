@@ -29,10 +29,10 @@ export function createTripServices(services) {
     flushTrip,
   };
 
-  function start() {
+  function startServices() {
     const stopFunctions = [startSync(), stopPlaces.start()];
     return () => stopFunctions.forEach((stop) => stop());
   }
 
-  return { tripStore, tripService, stopPlaces, start };
+  return { tripStore, tripService, stopPlaces, start: startServices };
 }

@@ -17,7 +17,7 @@ function OpenInvitations() {
   const navigation = useNavigation();
   const { sharingService } = useServices();
   const isOffline = useIsOffline();
-  const { data, error, reload } = useFocusedRequest(sharingService.listInvitations);
+  const { data, error, reloadData } = useFocusedRequest(sharingService.listInvitations);
   const { invitations = [], joinRequests = [] } = data ?? {};
 
   return (
@@ -26,13 +26,13 @@ function OpenInvitations() {
         <Banner
           message={t('sharing.invitations.loadFailed')}
           actionLabel={t('common.retry')}
-          onAction={reload}
+          onAction={reloadData}
         />
       )}
       {invitations.length > 0 && (
         <Section title={t('sharing.invitations.title')}>
           {invitations.map((invitation) => (
-            <InvitationCard key={invitation.tripId} invitation={invitation} onAnswer={reload} />
+            <InvitationCard key={invitation.tripId} invitation={invitation} onAnswer={reloadData} />
           ))}
         </Section>
       )}

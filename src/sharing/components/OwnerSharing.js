@@ -21,11 +21,11 @@ export default function OwnerSharing({ trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isConnected = useIsConnected();
-  const { link, members, error, retry } = useSharingSettings(trip.id);
+  const { link, members, error, retryLoad } = useSharingSettings(trip.id);
 
   if (!link || !members) {
     if (!isConnected) return <NeedsConnectionState />;
-    return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton rowCount={5} />;
+    return error ? <ErrorState error={error} onRetry={retryLoad} /> : <Skeleton rowCount={5} />;
   }
 
   const renderMembers = (status, Component) =>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRequireAccount } from '../../account/hooks/useRequireAccount.js';
-import { getErrorMessage } from '../../core/errors.js';
 import { useServices } from '../../core/ServicesContext.js';
+import { useErrorSnackbar } from '../../trips/hooks/useErrorSnackbar.js';
 import Banner from '../../ui/Banner.js';
 import Button from '../../ui/Button.js';
 import Text from '../../ui/Text.js';
@@ -18,6 +18,7 @@ export default function VisitorActions({ token, sharedTrip, onChange }) {
   const { sharingService, tripService } = useServices();
   const requireAccount = useRequireAccount();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const joinAction = useSharingAction();
   const { trip, memberStatus, tripId } = sharedTrip;
 
@@ -40,7 +41,7 @@ export default function VisitorActions({ token, sharedTrip, onChange }) {
       navigation.replace('Trip', { tripId: await tripService.createTrip(trip, trip.stops) });
       showSnackbar({ message: t('sharing.visitor.copySaved') });
     } catch (error) {
-      showSnackbar({ message: getErrorMessage(t, error) });
+      showError(error);
     }
   }
 

@@ -6,7 +6,7 @@ import { useIsConnected } from '../../core/useIsConnected.js';
 
 /**
  * Calls `sendRequest`, which must be memoised, whenever the screen gains focus, the app returns to
- * the foreground or the device reconnects. Returns `{ data, error, reload }`. `data` survives a
+ * the foreground or the device reconnects. Returns `{ data, error, reloadData }`. `data` survives a
  * network error, and is dropped when the server refuses the request.
  */
 export function useFocusedRequest(sendRequest) {
@@ -15,7 +15,7 @@ export function useFocusedRequest(sendRequest) {
   const [state, setState] = useState({ data: null, error: null });
   const latestRequestIdRef = useRef(0);
 
-  const reload = useCallback(async () => {
+  const reloadData = useCallback(async () => {
     const requestId = ++latestRequestIdRef.current;
     const updateIfLatest = (update) => requestId === latestRequestIdRef.current && setState(update);
     setState(({ data }) => ({ data, error: null }));
@@ -29,10 +29,10 @@ export function useFocusedRequest(sendRequest) {
   useFocusEffect(
     useCallback(() => {
       if (!isConnected) return undefined;
-      reload();
-      return appState.subscribe((isActive) => isActive && reload());
-    }, [appState, isConnected, reload]),
+      reloadData();
+      return appState.subscribe((isActive) => isActive && reloadData());
+    }, [appState, isConnected, reloadData]),
   );
 
-  return { ...state, reload };
+  return { ...state, reloadData };
 }

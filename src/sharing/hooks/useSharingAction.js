@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../core/errors.js';
 import { useIsConnected } from '../../core/useIsConnected.js';
+import { useErrorSnackbar } from '../../trips/hooks/useErrorSnackbar.js';
 import { useSnackbar } from '../../ui/useSnackbar.js';
 
 /**
@@ -12,6 +12,7 @@ export function useSharingAction() {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const [isPending, setIsPending] = useState(false);
 
   async function runAction(action) {
@@ -23,7 +24,7 @@ export function useSharingAction() {
     try {
       await action();
     } catch (error) {
-      showSnackbar({ message: getErrorMessage(t, error) });
+      showError(error);
     } finally {
       setIsPending(false);
     }

@@ -4,7 +4,7 @@ import { useIsConnected } from '../../core/useIsConnected.js';
 
 /**
  * Returns an owned trip's live `{ link, members }`, each null while it loads, with `error` and
- * `retry`. The trip's queued edits are sent first, so that others see what its owner sees.
+ * `retryLoad`. The trip's queued edits are sent first, so that others see what its owner sees.
  */
 export function useSharingSettings(tripId) {
   const { sharingService, tripService } = useServices();
@@ -19,7 +19,7 @@ export function useSharingSettings(tripId) {
     const updateState = (changes) => setState((previous) => ({ ...previous, ...changes }));
     const handleError = (error) => !isCancelled && updateState({ error });
 
-    function subscribe() {
+    function subscribeToSettings() {
       if (isCancelled) return;
       unsubscribeFunctions = [
         sharingService.subscribeToShareLink(tripId, (link) => updateState({ link }), handleError),
@@ -32,12 +32,12 @@ export function useSharingSettings(tripId) {
     }
 
     updateState({ error: null });
-    tripService.flushTrip(tripId).then(subscribe, handleError);
+    tripService.flushTrip(tripId).then(subscribeToSettings, handleError);
     return () => {
       isCancelled = true;
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     };
   }, [attemptCount, isConnected, sharingService, tripId, tripService]);
 
-  return { ...state, retry: () => setAttemptCount(attemptCount + 1) };
+  return { ...state, retryLoad: () => setAttemptCount(attemptCount + 1) };
 }

@@ -14,11 +14,11 @@ export default function SuggestionList({ query, emptyState, renderSuggestion }) 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isConnected = useIsConnected();
-  const { suggestions, error, retry, loadNextPage } = useSuggestionPages(query);
+  const { suggestions, error, retryLoad, loadNextPage } = useSuggestionPages(query);
 
   function renderPlaceholder() {
     if (suggestions) return emptyState;
-    return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton rowCount={5} />;
+    return error ? <ErrorState error={error} onRetry={retryLoad} /> : <Skeleton rowCount={5} />;
   }
 
   function renderNotice() {

@@ -5,7 +5,7 @@ import { useIsConnected } from '../../core/useIsConnected.js';
 const LOADING_STATE = { isLoading: true, place: null, error: null };
 
 /**
- * Fetches a place from the server, never from the cache. Returns `{ isLoading, place, error, retry }`;
+ * Fetches a place from the server, never from the cache. Returns `{ isLoading, place, error, retryLoad }`;
  * `place` stays null when it has left the catalogue, and when `placeId` is null.
  */
 export function useCurrentPlace(placeId) {
@@ -28,10 +28,12 @@ export function useCurrentPlace(placeId) {
     };
   }, [placeRepository, placeId, isConnected, attemptCount]);
 
-  function retry() {
+  function retryLoad() {
     setState(LOADING_STATE);
     setAttemptCount(attemptCount + 1);
   }
 
-  return placeId ? { ...state, retry } : { isLoading: false, place: null, error: null, retry };
+  return placeId
+    ? { ...state, retryLoad }
+    : { isLoading: false, place: null, error: null, retryLoad };
 }

@@ -10,7 +10,7 @@ function isUnavailable(snapshot) {
 }
 
 /**
- * Listens to a memoized Firestore query or document reference. Returns `{ snapshot, error, retry }`.
+ * Listens to a memoized Firestore query or document reference. Returns `{ snapshot, error, retryLoad }`.
  * When `source` changes, the previous snapshot stays until the next one arrives.
  */
 export function useSnapshot(source) {
@@ -26,10 +26,10 @@ export function useSnapshot(source) {
     return onSnapshot(source, { includeMetadataChanges: true }, handleSnapshot, handleError);
   }, [source, attemptCount]);
 
-  function retry() {
+  function retryLoad() {
     setState(({ snapshot }) => ({ snapshot, error: null }));
     setAttemptCount(attemptCount + 1);
   }
 
-  return { ...state, retry };
+  return { ...state, retryLoad };
 }

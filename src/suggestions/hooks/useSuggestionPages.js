@@ -15,7 +15,7 @@ export function useSuggestionPages(suggestionQuery) {
     () => query(suggestionQuery, limit(maxCount)),
     [suggestionQuery, maxCount],
   );
-  const { snapshot, error, retry } = useSnapshot(limitedQuery);
+  const { snapshot, error, retryLoad } = useSnapshot(limitedQuery);
   const suggestions = useMemo(
     () => snapshot?.docs.map(parseSuggestionSnapshot) ?? null,
     [snapshot],
@@ -25,5 +25,5 @@ export function useSuggestionPages(suggestionQuery) {
     if (snapshot?.size === maxCount) setMaxCount(maxCount + PAGE_SIZE);
   }
 
-  return { suggestions, error, retry, loadNextPage };
+  return { suggestions, error, retryLoad, loadNextPage };
 }

@@ -51,15 +51,15 @@ export default function SyncStatusScreen({ navigation, route }) {
   const operations = useQueuedOperations(route.params?.tripId);
   const isConnected = useIsConnected();
   const isOffline = useIsOffline();
-  const flush = useAsyncAction(tripService.flushTrips);
+  const flushAction = useAsyncAction(tripService.flushTrips);
   const conflicts = listConflicts(operations);
   const hasPending = operations.some(({ conflictReason }) => !conflictReason);
 
   const retryButton = hasPending && isConnected && isOffline && (
     <Button
       label={t('common.retry')}
-      isLoading={flush.isPending}
-      onPress={() => flush.runAction()}
+      isLoading={flushAction.isPending}
+      onPress={() => flushAction.runAction()}
     />
   );
 

@@ -1,18 +1,9 @@
 import { CONFLICT_REASONS, isRestoreOperation } from '../../../functions/domain/tripOperations.js';
+import { groupOperations } from './groupOperations.js';
 
 /** Returns true when `reason` concerns one row. The other reasons concern the whole trip. */
 export function isRowConflict(reason) {
   return reason === CONFLICT_REASONS.editedElsewhere || reason === CONFLICT_REASONS.stopDeleted;
-}
-
-function groupOperations(operations, getKey) {
-  const groups = new Map();
-  for (const operation of operations) {
-    const key = getKey(operation);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(operation);
-  }
-  return [...groups];
 }
 
 function getConflictKey({ tripId, entityId, conflictReason }) {

@@ -135,7 +135,7 @@ export function createSyncEngine({ userQueue, tripCopies, callFunction }) {
   }
 
   /** Sends pending operations and fetches remote changes. A failing trip blocks no other. */
-  async function flush() {
+  async function syncAllTrips() {
     const { operations } = userQueue.store.getState();
     const queuedTripIds = operations.map(({ tripId }) => tripId).filter(Boolean);
     const tripIds = new Set([...queuedTripIds, ...tripsToCheck.keys()]);
@@ -148,5 +148,5 @@ export function createSyncEngine({ userQueue, tripCopies, callFunction }) {
     return tripsToCheck.get(tripId) !== null && getPendingOperations(tripId).length === 0;
   }
 
-  return { flush, requestCheck, setListedTrips, isTripSynced };
+  return { flush: syncAllTrips, requestCheck, setListedTrips, isTripSynced };
 }

@@ -18,13 +18,13 @@ const INITIAL_STATE = {
 export function createTripSync({ adapters, connectivityStore, operationQueue }) {
   const { backend, appState } = adapters;
   const tripStore = createStore(() => INITIAL_STATE);
-  let active = null;
+  let activeSync = null;
 
   function startSession(userQueue, session) {
     let isListed = false;
-    const setState = (state) => active?.session === session && tripStore.setState(state);
+    const setState = (state) => activeSync?.session === session && tripStore.setState(state);
 
-    async function flush() {
+    async function flushSession() {
       const wasListed = isListed;
       try {
         await session.flush();
@@ -35,7 +35,7 @@ export function createTripSync({ adapters, connectivityStore, operationQueue }) 
       }
     }
 
-    const flusher = startFlusher({ flush, userQueue, connectivityStore, appState });
+    const flusher = startFlusher({ flush: flushSession, userQueue, connectivityStore, appState });
     const stopWatching = watchTripList({
       firestore: backend.firestore,
       userId: userQueue.userId,
@@ -46,7 +46,7 @@ export function createTripSync({ adapters, connectivityStore, operationQueue }) 
       },
       onUnreachable: () => !isListed && setState({ isUnreachable: true }),
     });
-    active = { session, flusher, stopWatching };
+    activeSync = { session, flusher, stopWatching };
     session.store.subscribe(setState);
     setState({ ...session.store.getState(), isLoaded: true });
   }
@@ -59,16 +59,16 @@ export function createTripSync({ adapters, connectivityStore, operationQueue }) 
     );
     return () => {
       isStopped = true;
-      active?.flusher.stop();
-      active?.stopWatching();
-      active = null;
+      activeSync?.flusher.stop();
+      activeSync?.stopWatching();
+      activeSync = null;
       tripStore.setState(INITIAL_STATE);
     };
   }
 
   /** Sends and fetches now. It resolves when the attempt has ended, failed or not. */
   async function flushTrips() {
-    await active?.flusher.requestFlush();
+    await activeSync?.flusher.requestFlush();
   }
 
   /**
@@ -76,9 +76,9 @@ export function createTripSync({ adapters, connectivityStore, operationQueue }) 
    * with the reason `needs-connection`. It also fetches a trip that the user has just joined.
    */
   async function flushTrip(tripId) {
-    active?.session.requestCheck(tripId);
+    activeSync?.session.requestCheck(tripId);
     await flushTrips();
-    if (!active?.session.isTripSynced(tripId)) {
+    if (!activeSync?.session.isTripSynced(tripId)) {
       throw createTripError('needs-connection', `trip ${tripId} could not be synced`);
     }
   }

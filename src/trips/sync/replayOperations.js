@@ -1,6 +1,7 @@
 import isEqual from 'lodash.isequal';
 import { compareStops, getTripRole } from '../../../functions/domain/trip.js';
 import { BODY_SCHEMAS } from '../../../functions/domain/tripOperations.js';
+import { groupOperations } from './groupOperations.js';
 
 /**
  * @typedef {object} TripView A `Trip` with this device's pending edits, as screens show it.
@@ -67,20 +68,15 @@ function replayTrip({ copy, operations, userId, previousView }) {
   };
 }
 
-function groupByTripId(operations) {
-  const groups = {};
-  for (const operation of operations) {
-    if (operation.tripId) (groups[operation.tripId] ??= []).push(operation);
-  }
-  return groups;
-}
-
 /**
  * Returns `{ [tripId]: TripView }`: the queue replayed over the local copies. A trip or stop that
  * equals its counterpart in `previousViews` keeps that object, so React skips its row.
  */
 export function replayOperations({ copies, operations, userId, previousViews }) {
-  const operationsByTripId = groupByTripId(operations);
+  const tripOperations = operations.filter(({ tripId }) => tripId);
+  const operationsByTripId = Object.fromEntries(
+    groupOperations(tripOperations, ({ tripId }) => tripId),
+  );
   const views = {};
   for (const tripId of Object.keys({ ...copies, ...operationsByTripId })) {
     const previousView = previousViews[tripId];

@@ -23,15 +23,15 @@ export function watchTripList({ firestore, userId, onTrips, onUnreachable }) {
 
   function handleError() {
     onUnreachable();
-    resubscribeTimer = setTimeout(subscribe, RESUBSCRIBE_DELAY_MS);
+    resubscribeTimer = setTimeout(subscribeToTrips, RESUBSCRIBE_DELAY_MS);
   }
 
-  function subscribe() {
+  function subscribeToTrips() {
     const options = { includeMetadataChanges: true };
     unsubscribe = onSnapshot(tripQuery, options, handleSnapshot, handleError);
   }
 
-  subscribe();
+  subscribeToTrips();
   return () => {
     clearTimeout(resubscribeTimer);
     unsubscribe();
