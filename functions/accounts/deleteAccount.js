@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { getDatabase } from '../common/admin.js';
+import { drainQuery } from '../common/drainQuery.js';
 import { createRefusal } from '../common/errors.js';
 import { removeUserSharing } from '../sharing/removeUserSharing.js';
 import { anonymizeSuggestions } from '../suggestions/anonymizeSuggestions.js';
@@ -7,18 +8,10 @@ import { deleteOwnedTrips } from '../trips/deleteTripData.js';
 import { addCustomClaims, findAuthUser, getAdminAuth } from './adminAuth.js';
 
 const MAX_SIGN_IN_AGE_SECONDS = 300;
-const PAGE_SIZE = 500;
 
-async function deleteFavourites(uid) {
-  const database = getDatabase();
-  const query = database.collection('favourites').where('userId', '==', uid);
-  for (;;) {
-    const page = await query.select().limit(PAGE_SIZE).get();
-    if (page.empty) return;
-    const batch = database.batch();
-    page.docs.forEach(({ ref }) => batch.delete(ref));
-    await batch.commit();
-  }
+function deleteFavourites(uid) {
+  const query = getDatabase().collection('favourites').where('userId', '==', uid);
+  return drainQuery(query, (batch, reference) => batch.delete(reference));
 }
 
 async function deleteAuthUser(uid) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CATEGORIES } from './categories.js';
 import { PAYMENT_METHODS } from './place.js';
+import { pointSchema } from './pointSchema.js';
 import { CHOICE_VALUES, FACILITY_FIELDS } from './suggestionFields.js';
 import { ALWAYS_OPEN, parseWeeklyHours } from './weeklyHours.js';
 
@@ -49,8 +50,7 @@ function createLineSchema(maxLength) {
 // A message is the translation key of the sentence that a form shows.
 export const placeFieldSchemas = {
   category: z.enum(CATEGORIES),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  ...pointSchema.shape,
   name: createLineSchema(MAX_NAME_LENGTH),
   openingHours: z
     .string()

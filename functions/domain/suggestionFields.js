@@ -19,8 +19,7 @@ export const CHOICE_VALUES = {
   hasPowerSupply: BOOLEAN_VALUES,
 };
 
-/** Every field besides the category and the position, in display order. */
-export const DETAIL_FIELDS = [
+const COMMON_FIELDS = [
   'name',
   'openingHours',
   'access',
@@ -28,6 +27,11 @@ export const DETAIL_FIELDS = [
   'feeAmount',
   'payment',
   'wheelchair',
+];
+
+/** Every field besides the category and the position, in display order. */
+export const DETAIL_FIELDS = [
+  ...COMMON_FIELDS,
   'hasToilet',
   'changingTable',
   'potability',
@@ -41,15 +45,6 @@ export const DETAIL_FIELDS = [
 /** The fields that also exist for each facility of a host, such as the toilet of a café. */
 export const FACILITY_FIELDS = ['access', 'fee', 'feeAmount', 'wheelchair'];
 
-const COMMON_FIELDS = [
-  'name',
-  'openingHours',
-  'access',
-  'fee',
-  'feeAmount',
-  'payment',
-  'wheelchair',
-];
 const CAMPING_FIELDS = [
   'hasToilet',
   'hasShower',

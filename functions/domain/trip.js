@@ -35,6 +35,7 @@
 import { codes as getCurrencyCodes } from 'currency-codes';
 import { z } from 'zod';
 import { costSchema } from './money.js';
+import { pointSchema } from './pointSchema.js';
 
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_TRIP_NOTES_LENGTH = 5000;
@@ -60,8 +61,7 @@ export const TRIP_FIELD_SCHEMAS = {
 export const STOP_FIELD_SCHEMAS = {
   placeId: idSchema.nullable(),
   name: z.string().trim().min(1, 'nameRequired').max(MAX_STOP_NAME_LENGTH, 'textTooLong'),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  ...pointSchema.shape,
   date: z.iso.date().nullable(),
   note: z.string().trim().max(MAX_STOP_NOTE_LENGTH, 'textTooLong'),
   estCost: costSchema.nullable(),

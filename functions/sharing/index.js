@@ -9,6 +9,7 @@ export const updateShareLink = defineCallable({
 
 export const getSharedTrip = defineCallable({
   access: 'anyone',
+  memory: '512MiB',
   importHandler: () => import('./getSharedTrip.js'),
 });
 
@@ -29,7 +30,7 @@ export const updateMembership = defineCallable({
 });
 
 export const serveWebsite = onRequest(
-  { maxInstances: MAX_INSTANCE_COUNT },
+  { maxInstances: MAX_INSTANCE_COUNT, memory: '512MiB' },
   async (request, response) => {
     const { handleWebRequest } = await import('../web/handleWebRequest.js');
     await handleWebRequest(request, response);

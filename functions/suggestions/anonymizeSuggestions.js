@@ -1,23 +1,9 @@
-import { getDatabase } from '../common/admin.js';
+import { drainQuery } from '../common/drainQuery.js';
+import { getSuggestionCollection } from './suggestionDocuments.js';
 
-const PAGE_SIZE = 400;
-
-async function updateMatchingSuggestions(fieldName, uid, changes) {
-  const database = getDatabase();
-  const pageQuery = database
-    .collection('suggestions')
-    .where(fieldName, '==', uid)
-    .select()
-    .limit(PAGE_SIZE);
-
-  // An updated document stops matching, so the query needs no cursor and a rerun resumes.
-  for (;;) {
-    const page = await pageQuery.get();
-    if (page.empty) return;
-    const batch = database.batch();
-    page.docs.forEach(({ ref }) => batch.update(ref, changes));
-    await batch.commit();
-  }
+function updateMatchingSuggestions(fieldName, uid, changes) {
+  const query = getSuggestionCollection().where(fieldName, '==', uid);
+  return drainQuery(query, (batch, reference) => batch.update(reference, changes));
 }
 
 /**

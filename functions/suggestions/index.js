@@ -33,6 +33,8 @@ export const exportOsmNote = onDocumentUpdated(
     secrets: [osmAccessToken],
     retry: true,
     maxInstances: 1,
+    // Three API requests in sequence can take 15 s each.
+    timeoutSeconds: 120,
   },
   async ({ data: { before, after } }) => {
     if (before.get('osmExport') === 'queued' || after.get('osmExport') !== 'queued') return;

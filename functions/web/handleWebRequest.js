@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import accepts from 'accepts';
 import contentDisposition from 'content-disposition';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { getGpxFileName, GPX_MIME_TYPE, serializeGpx } from '../domain/gpx/serializeGpx.js';
 import { readPublicTrip } from '../sharing/readPublicTrip.js';
 import { findLinkedTrip } from '../sharing/shareLinks.js';
@@ -56,8 +56,9 @@ async function createResponse(request, localizer) {
     return { status: 405, headers: { Allow: ALLOWED_METHODS.join(', ') }, body: '' };
   }
   const path = request.path.replace(/\/$/, '');
-  if (path === '/preview.png')
+  if (path === '/preview.png') {
     return { headers: { 'Content-Type': 'image/png' }, body: PREVIEW_IMAGE };
+  }
   const renderBody = BODY_RENDERERS_BY_PATH.get(path);
   if (renderBody) return { body: renderBody(localizer) };
 

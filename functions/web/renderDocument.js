@@ -23,6 +23,7 @@ function renderFooter({ t }) {
     [APP_STORE_URL.value(), 'App Store'],
     [PLAY_STORE_URL.value(), 'Google Play'],
     [getPublicUrl('/privacy'), t('privacy.title')],
+    ['https://www.openstreetmap.org/copyright', '© OpenStreetMap'],
   ];
   return html`<footer>
     <p>${t('site.tagline')}</p>

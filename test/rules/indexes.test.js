@@ -6,7 +6,8 @@ import path from 'node:path';
 const { indexes, fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
 
 // A collection, or a collection group after `**/`; then the equality filters; then the range or
-// order. `[]` marks array-contains and `-` a descending order.
+// order. `[]` marks array-contains and `-` a descending order. A query with only equality filters
+// can merge single-field indexes, and is then listed once per field.
 const QUERIES = [
   'places geohash',
   'places categories[] geohash',
@@ -32,6 +33,8 @@ const QUERIES = [
   '**/members ownerId status',
   'shareLinks shareToken',
   'suggestions userId',
+  'suggestions status',
+  'suggestions reviewerId',
   'suggestions userId -createdAt',
   'suggestions userId status reviewedAt',
   'suggestions status createdAt',

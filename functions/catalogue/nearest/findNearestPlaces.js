@@ -3,8 +3,8 @@ import { getDatabase } from '../../common/admin.js';
 import { filtersSchema, matchOpenStatus, matchTraits, VERDICT } from '../../domain/filters.js';
 import { getOpenStatus } from '../../domain/openState.js';
 import { parsePlaceDocument } from '../../domain/place.js';
+import { pointSchema } from '../../domain/pointSchema.js';
 import { restrictToRange } from '../geohashRanges.js';
-import { pointSchema } from '../pointSchema.js';
 import { searchRings } from './searchRings.js';
 
 const MAX_PLACE_COUNT = 20;

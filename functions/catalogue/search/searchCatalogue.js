@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { getDistanceMeters } from '../../domain/geometry.js';
 import { parsePlaceDocument } from '../../domain/place.js';
+import { pointSchema } from '../../domain/pointSchema.js';
 import { MAX_QUERY_LENGTH, tokenizeSearchText } from '../../domain/searchText.js';
-import { pointSchema } from '../pointSchema.js';
 import { readLocalityCandidates, readPlaceCandidates } from './readCandidates.js';
 import { scoreCandidate } from './scoreCandidate.js';
 import { getExactKey, getPhraseKey } from './searchKeys.js';
