@@ -24,8 +24,13 @@ export function createFormatters({ languageTag, units, t }) {
 
   function getIntlFormatter(Formatter, options) {
     const cacheKey = JSON.stringify(options);
-    if (!intlFormatters.has(cacheKey))
-      intlFormatters.set(cacheKey, new Formatter(languageTag, options));
+    if (!intlFormatters.has(cacheKey)) {
+      // Counts, coordinates and typed values use Latin digits, and a line must not mix two systems.
+      intlFormatters.set(
+        cacheKey,
+        new Formatter(languageTag, { ...options, numberingSystem: 'latn' }),
+      );
+    }
     return intlFormatters.get(cacheKey);
   }
 

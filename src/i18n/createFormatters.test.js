@@ -48,3 +48,7 @@ test.each([
 ])('a time of day follows the clock of %s', (languageTag, expected) => {
   expect(getFormatters(languageTag).formatTimeOfDay(485)).toMatch(expected);
 });
+
+test('Arabic uses the same digits as counts and coordinates', () => {
+  expect(getFormatters('ar-EG').formatDate('2027-03-14')).toMatch(/14.*2027/);
+});
