@@ -12,7 +12,7 @@ export function createAccountServices({ adapters, operationQueue, startOperation
   // What a guest was doing when sent to sign-in. Route parameters cannot hold a function.
   const deferredActionStore = createStore(() => ({ action: null }));
 
-  function start() {
+  function startAccountServices() {
     const stopFunctions = [
       session.start(),
       settings.start(),
@@ -29,6 +29,6 @@ export function createAccountServices({ adapters, operationQueue, startOperation
     updateSettings,
     accountService,
     deferredActionStore,
-    start,
+    start: startAccountServices,
   };
 }

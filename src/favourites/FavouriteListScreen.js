@@ -23,9 +23,9 @@ export default function FavouriteListScreen({ navigation }) {
   function renderContent() {
     if (hasFavourites) return <FavouriteList favourites={favourites} />;
     if (user && !isComplete) {
-      const reload = () => favouriteService.refreshFavourites().catch(logUnlessOffline);
+      const reloadFavourites = () => favouriteService.refreshFavourites().catch(logUnlessOffline);
       return loadError ? (
-        <ErrorState error={loadError} onRetry={reload} />
+        <ErrorState error={loadError} onRetry={reloadFavourites} />
       ) : (
         <Skeleton rowCount={5} />
       );

@@ -24,7 +24,7 @@ export function createFavouriteServices(services) {
     return operationQueue.enqueue([{ entity: FAVOURITE_ENTITY, entityId: placeId, op: 'delete' }]);
   }
 
-  function start() {
+  function startFavouriteServices() {
     const stopFollowing = operationQueue.followUser((userQueue) => {
       sync = startFavouriteSync({ adapters, placeRepository, favouriteStore, userQueue });
       return () => {
@@ -47,6 +47,6 @@ export function createFavouriteServices(services) {
   return {
     favouriteStore,
     favouriteService: { saveFavourite, removeFavourite, refreshFavourites },
-    start,
+    start: startFavouriteServices,
   };
 }

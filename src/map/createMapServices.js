@@ -22,7 +22,7 @@ export function createMapServices(services) {
     initialValue: WORLD_CAMERA,
   });
 
-  function start() {
+  function startMapServices() {
     const stopFunctions = [filters.start(), camera.start()];
     return () => stopFunctions.forEach((stop) => stop());
   }
@@ -31,6 +31,6 @@ export function createMapServices(services) {
     filterStore: filters.store,
     mapViewStore: camera.store,
     ...createSearchServices(services),
-    start,
+    start: startMapServices,
   };
 }

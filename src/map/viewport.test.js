@@ -44,8 +44,8 @@ test('fitting one point stops at the maximum zoom', () => {
 });
 
 test('a fitted camera shows every point', () => {
-  const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
-  const points = fc.array(fc.record({ lat: degrees(80), lon: degrees(180) }), { minLength: 1 });
+  const createDegreesArbitrary = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+  const points = fc.array(fc.record({ lat: createDegreesArbitrary(80), lon: createDegreesArbitrary(180) }), { minLength: 1 });
 
   fc.assert(
     fc.property(points, (pointList) => {

@@ -14,7 +14,7 @@ export function createOfflineServices({ adapters, connectivityStore }) {
       const findNextOperation = () =>
         userQueue.store.getState().operations.find((operation) => operation.entity === entity);
 
-      async function flush() {
+      async function flushOperations() {
         for (let operation = findNextOperation(); operation; operation = findNextOperation()) {
           await sendOperation(operation, userQueue.userId);
           await userQueue.remove([operation]);
@@ -22,7 +22,7 @@ export function createOfflineServices({ adapters, connectivityStore }) {
       }
 
       const { appState } = adapters;
-      return startFlusher({ flush, userQueue, connectivityStore, appState }).stop;
+      return startFlusher({ flush: flushOperations, userQueue, connectivityStore, appState }).stop;
     });
   }
 

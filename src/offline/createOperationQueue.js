@@ -51,7 +51,7 @@ export function createOperationQueue({ storage, clock, device }) {
    * Stores `{ entity, entityId, op, body }` drafts, all or none, and resolves when they are on
    * disk. Further properties of a draft are kept.
    */
-  async function enqueue(drafts) {
+  async function enqueueOperations(drafts) {
     const user = current;
     await user?.loading;
     const { userQueue, loadError } = store.getState();
@@ -67,19 +67,19 @@ export function createOperationQueue({ storage, clock, device }) {
    */
   function followUser(startForUser) {
     let stopForUser = null;
-    function restart(userQueue) {
+    function restartForUser(userQueue) {
       stopForUser?.();
       stopForUser = userQueue && startForUser(userQueue);
     }
-    restart(store.getState().userQueue);
+    restartForUser(store.getState().userQueue);
     const unsubscribe = store.subscribe((state, previous) => {
-      if (state.userQueue !== previous.userQueue) restart(state.userQueue);
+      if (state.userQueue !== previous.userQueue) restartForUser(state.userQueue);
     });
     return () => {
       unsubscribe();
-      restart(null);
+      restartForUser(null);
     };
   }
 
-  return { store, setUser, retryLoad, enqueue, followUser };
+  return { store, setUser, retryLoad, enqueue: enqueueOperations, followUser };
 }

@@ -50,7 +50,7 @@ export async function openUserQueue({ userId, userStorage, clock, device }) {
   const limit = pLimit(1);
   let { lastSequenceNumber } = loaded;
 
-  async function enqueue(drafts) {
+  async function enqueueOperations(drafts) {
     if (drafts.length === 0) return;
     const added = drafts.map((draft, index) => ({
       body: {},
@@ -68,7 +68,7 @@ export async function openUserQueue({ userId, userStorage, clock, device }) {
     store.setState(({ operations }) => ({ operations: [...operations, ...added] }));
   }
 
-  async function remove(removed) {
+  async function removeOperations(removed) {
     if (removed.length === 0) return;
     await userStorage.removeRecords(removed.map(getOperationKey));
     const removedIds = new Set(removed.map(({ id }) => id));
@@ -77,7 +77,7 @@ export async function openUserQueue({ userId, userStorage, clock, device }) {
     }));
   }
 
-  async function update(updated) {
+  async function updateOperations(updated) {
     if (updated.length === 0) return;
     await userStorage.writeRecords(updated.map(createOperationRecord));
     const updatedById = new Map(updated.map((operation) => [operation.id, operation]));
@@ -91,8 +91,8 @@ export async function openUserQueue({ userId, userStorage, clock, device }) {
     userStorage,
     deviceId,
     store,
-    enqueue: (drafts) => limit(enqueue, drafts),
-    remove: (operations) => limit(remove, operations),
-    update: (operations) => limit(update, operations),
+    enqueue: (drafts) => limit(enqueueOperations, drafts),
+    remove: (operations) => limit(removeOperations, operations),
+    update: (operations) => limit(updateOperations, operations),
   };
 }

@@ -53,10 +53,10 @@ export function openUserStorage(storage, userId) {
   }
 
   /** Resolves when the calls already made have finished. */
-  function close() {
+  function closeStorage() {
     isClosed = true;
     return limit(() => {});
   }
 
-  return { readRecords, writeRecords, removeRecords, close };
+  return { readRecords, writeRecords, removeRecords, close: closeStorage };
 }

@@ -42,11 +42,11 @@ export function startFlusher({ flush, userQueue, connectivityStore, appState }) 
   ];
   requestFlush();
 
-  function stop() {
+  function stopFlusher() {
     isStopped = true;
     clearTimeout(retryTimer);
     unsubscribes.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { requestFlush, stop };
+  return { requestFlush, stop: stopFlusher };
 }

@@ -113,7 +113,7 @@ export function createSession({ adapters, operationQueue }) {
     await setUser(storedUser ?? (auth.currentUser && createSessionUser(auth.currentUser)));
   }
 
-  function start() {
+  function startSession() {
     runExclusively(restoreSession);
     return onIdTokenChanged(auth, () => runExclusively(applyAuthState));
   }
@@ -126,6 +126,6 @@ export function createSession({ adapters, operationQueue }) {
     runExclusively,
     beginSession,
     endSession,
-    start,
+    start: startSession,
   };
 }

@@ -78,7 +78,7 @@ export function createSettings({ adapters, session, operationQueue, startOperati
     if (userQueue?.userId === userId) await storeProfile(userQueue, { ...fields, ...body });
   }
 
-  function start() {
+  function startSettings() {
     readStoredValue(storage, GUEST_SETTINGS_KEY).then((storedSettings) => {
       guestSettings = { ...DEFAULT_SETTINGS, ...storedSettings };
       publishSettings();
@@ -92,5 +92,5 @@ export function createSettings({ adapters, session, operationQueue, startOperati
     return () => stopFunctions.forEach((stop) => stop());
   }
 
-  return { settingsStore, updateSettings, storeProfile, start };
+  return { settingsStore, updateSettings, storeProfile, start: startSettings };
 }

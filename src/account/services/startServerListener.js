@@ -20,19 +20,19 @@ export function startServerListener({ target, appState, onServerSnapshot, onUnav
     onUnavailable?.(error);
   }
 
-  function restart() {
+  function restartListener() {
     unsubscribe?.();
     hasFailed = false;
     unsubscribe = onSnapshot(target, { includeMetadataChanges: true }, handleSnapshot, handleError);
   }
 
-  restart();
-  const unsubscribeAppState = appState.subscribe((isActive) => isActive && hasFailed && restart());
+  restartListener();
+  const unsubscribeAppState = appState.subscribe((isActive) => isActive && hasFailed && restartListener());
 
-  function stop() {
+  function stopListener() {
     unsubscribe();
     unsubscribeAppState();
   }
 
-  return { restart, stop };
+  return { restart: restartListener, stop: stopListener };
 }

@@ -106,10 +106,10 @@ export function startFavouriteSync({ adapters, placeRepository, favouriteStore, 
     appState.subscribe((isActive) => isActive && checkStalePlaces()),
   ];
 
-  function stop() {
+  function stopSync() {
     isStopped = true;
     stopFunctions.forEach((stopFunction) => stopFunction());
   }
 
-  return { sendOperation, refreshFavourites, stop };
+  return { sendOperation, refreshFavourites, stop: stopSync };
 }

@@ -7,7 +7,7 @@ const IDLE_STATE = { status: 'idle', results: [], error: null };
  * Returns the state of one search field. `status` is `idle`, `loading`, `loaded` or `failed`.
  * While it loads, `results` are still those of the previous query, so the list does not flicker.
  *
- * `search(request)` asks the geocoder once typing pauses, and `reset()` abandons the search.
+ * `startSearch(request)` asks the geocoder once typing pauses, and `resetSearch()` abandons it.
  * Only the reply to the latest request is stored, whatever the order in which replies arrive.
  */
 export function createSearchStore(geocoder) {
@@ -24,14 +24,14 @@ export function createSearchStore(geocoder) {
     if (request === latestRequest) store.setState(state);
   }
 
-  function search(request) {
+  function startSearch(request) {
     clearTimeout(timeoutId);
     latestRequest = { ...request };
     timeoutId = setTimeout(sendRequest, DEBOUNCE_MS, latestRequest);
     store.setState({ status: 'loading', error: null });
   }
 
-  function reset() {
+  function resetSearch() {
     clearTimeout(timeoutId);
     latestRequest = null;
     store.setState(IDLE_STATE);
@@ -39,9 +39,9 @@ export function createSearchStore(geocoder) {
 
   const store = createStore(() => ({
     ...IDLE_STATE,
-    search,
-    reset,
-    retry: () => search(latestRequest),
+    startSearch,
+    resetSearch,
+    retrySearch: () => startSearch(latestRequest),
   }));
   return store;
 }

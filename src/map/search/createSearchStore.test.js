@@ -8,7 +8,7 @@ function createSearch() {
   const geocoder = createFakeGeocoder();
   const store = createSearchStore(geocoder);
   function sendQuery(query) {
-    store.getState().search({ query });
+    store.getState().startSearch({ query });
     jest.runAllTimers();
     return geocoder.calls.at(-1);
   }
@@ -18,7 +18,7 @@ function createSearch() {
 test('fast typing sends only the last query', () => {
   const { geocoder, store } = createSearch();
 
-  ['be', 'ber', 'bern'].forEach((query) => store.getState().search({ query }));
+  ['be', 'ber', 'bern'].forEach((query) => store.getState().startSearch({ query }));
   jest.runAllTimers();
 
   expect(geocoder.calls.map(({ request }) => request.query)).toEqual(['bern']);
@@ -51,7 +51,7 @@ test('a reply after a reset is dropped', async () => {
   const { store, sendQuery } = createSearch();
   const call = sendQuery('bern');
 
-  store.getState().reset();
+  store.getState().resetSearch();
   call.resolve(['Bern']);
   await jest.runAllTimersAsync();
 
@@ -73,7 +73,7 @@ test('a retry repeats the failed query', async () => {
   sendQuery('bern').reject(new Error('timeout'));
   await jest.runAllTimersAsync();
 
-  store.getState().retry();
+  store.getState().retrySearch();
   jest.runAllTimers();
 
   expect(geocoder.calls.map(({ request }) => request.query)).toEqual(['bern', 'bern']);

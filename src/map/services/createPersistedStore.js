@@ -9,7 +9,7 @@ export function createPersistedStore({ storage, field, schema, initialValue }) {
   const storageKey = `map:${field}`;
   const store = createStore(() => ({ isLoaded: false, [field]: initialValue }));
 
-  function start() {
+  function startPersistence() {
     readStoredValue(storage, storageKey).then((value) => {
       store.setState({ isLoaded: true, [field]: schema.safeParse(value).data ?? initialValue });
     });
@@ -18,5 +18,5 @@ export function createPersistedStore({ storage, field, schema, initialValue }) {
     });
   }
 
-  return { store, start };
+  return { store, start: startPersistence };
 }

@@ -23,8 +23,8 @@ const SPOTS = fc.array(fc.tuple(OFFSETS, fc.constantFrom('toilet', 'water')), {
 
 // Offsets are in 1e-4 degrees, so that tiles keep the coordinates exactly.
 function movePoint({ lat, lon }, { north, east }) {
-  const round = (degrees) => Math.round(degrees * 1e4) / 1e4;
-  return { lat: round(lat + north / 1e4), lon: round(normalizeLongitude(lon + east / 1e4)) };
+  const roundDegrees = (degrees) => Math.round(degrees * 1e4) / 1e4;
+  return { lat: roundDegrees(lat + north / 1e4), lon: roundDegrees(normalizeLongitude(lon + east / 1e4)) };
 }
 
 function createPlaces(origin, spots) {

@@ -8,9 +8,9 @@ export function useCurrentTime() {
   const [now, setNow] = useState(() => new Date(clock.getTimeMs()));
 
   useEffect(() => {
-    const update = () => setNow(new Date(clock.getTimeMs()));
-    const timeoutId = setTimeout(update, MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE));
-    const unsubscribe = appState.subscribe((isActive) => isActive && update());
+    const updateTime = () => setNow(new Date(clock.getTimeMs()));
+    const timeoutId = setTimeout(updateTime, MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE));
+    const unsubscribe = appState.subscribe((isActive) => isActive && updateTime());
     return () => {
       clearTimeout(timeoutId);
       unsubscribe();

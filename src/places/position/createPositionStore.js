@@ -80,7 +80,7 @@ export function createPositionStore(
     else stopWatching();
   }
 
-  function start() {
+  function startTracking() {
     const unsubscribe = appState.subscribe(handleAppState);
     handleAppState(true);
     return () => {
@@ -89,5 +89,5 @@ export function createPositionStore(
     };
   }
 
-  return { positionStore, start };
+  return { positionStore, start: startTracking };
 }

@@ -51,7 +51,7 @@ export function createCellCache({ storage, clock }) {
     useCount = Math.max(0, ...records.map((record) => record.useOrder));
   }
 
-  function enqueue(operation) {
+  function enqueueOperation(operation) {
     const logFailure = (error) => console.warn('Place cache operation failed', error);
     queue = (queue ?? openIndex().catch(logFailure)).then(operation).catch(logFailure);
     return queue;
@@ -106,26 +106,26 @@ export function createCellCache({ storage, clock }) {
   return {
     /** Marks `geohashes` as the most recently used; the first of them is evicted last. */
     markUsed: (geohashes) =>
-      enqueue(() => {
+      enqueueOperation(() => {
         useCount += geohashes.length;
         geohashes.forEach((geohash, index) => useOrders.set(geohash, useCount - index));
       }),
     /** Resolves to the stored `Cell`, if there is one. A corrupt cell is dropped. */
     readCell: (geohash) =>
-      enqueue(() => {
+      enqueueOperation(() => {
         const record = findRecord(geohash);
         return record && readCell(record);
       }),
-    writeCells: (cells, { isPinned = false } = {}) => enqueue(() => writeCells(cells, isPinned)),
+    writeCells: (cells, { isPinned = false } = {}) => enqueueOperation(() => writeCells(cells, isPinned)),
     invalidateCell: (geohash) =>
-      enqueue(() =>
+      enqueueOperation(() =>
         saveRecords(
           listLiveRecords().map((record) =>
             record.geohash === geohash ? { ...record, isInvalidated: true } : record,
           ),
         ),
       ),
-    listRecords: () => enqueue(listLiveRecords),
-    clear: () => enqueue(() => saveRecords([])),
+    listRecords: () => enqueueOperation(listLiveRecords),
+    clear: () => enqueueOperation(() => saveRecords([])),
   };
 }

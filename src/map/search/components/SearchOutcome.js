@@ -13,7 +13,7 @@ import SearchResultList from './SearchResultList.js';
  */
 export default function SearchOutcome({ search, recentMatches, hasCategoryMatch, onSelect }) {
   const { t } = useTranslation();
-  const { status, error, retry } = search;
+  const { status, error, retrySearch } = search;
   const results = search.results.length > 0 ? search.results : recentMatches;
   const isAnswered = results.length > 0 || hasCategoryMatch;
 
@@ -24,7 +24,7 @@ export default function SearchOutcome({ search, recentMatches, hasCategoryMatch,
           <Banner
             message={getErrorMessage(t, error)}
             actionLabel={t('common.retry')}
-            onAction={retry}
+            onAction={retrySearch}
           />
         )}
         <SearchResultList results={results} onSelect={onSelect} />
@@ -32,7 +32,7 @@ export default function SearchOutcome({ search, recentMatches, hasCategoryMatch,
     );
   }
   if (status === 'loading') return <Skeleton rowCount={4} />;
-  if (status === 'failed') return <ErrorState error={error} onRetry={retry} />;
+  if (status === 'failed') return <ErrorState error={error} onRetry={retrySearch} />;
   // Without a connection nothing was searched, so "No matches" would be wrong.
   if (status === 'idle') return <RecentSearches onSelect={onSelect} />;
   return (

@@ -12,14 +12,14 @@ export function useGeocoderSearch(query, near) {
   const { geocoder } = useServices();
   const { language } = useTranslation().i18n;
   const [searchStore] = useState(() => createSearchStore(geocoder));
-  const { search, reset, ...state } = useStore(searchStore);
-  const searchNearby = useEffectEvent(() => search({ query, near, language }));
+  const { startSearch, resetSearch, ...state } = useStore(searchStore);
+  const searchNearby = useEffectEvent(() => startSearch({ query, near, language }));
 
   useEffect(() => {
-    if (query === null) reset();
+    if (query === null) resetSearch();
     else searchNearby();
-  }, [query, reset]);
-  useEffect(() => reset, [reset]);
+  }, [query, resetSearch]);
+  useEffect(() => resetSearch, [resetSearch]);
 
   return state;
 }
