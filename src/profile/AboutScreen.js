@@ -7,6 +7,7 @@ import ListRow from '../ui/ListRow.js';
 import Screen from '../ui/Screen.js';
 import Section from '../ui/Section.js';
 import Text from '../ui/Text.js';
+import { OSM_COPYRIGHT_URL } from '../ui/map/OsmAttribution.js';
 import { SPACING } from '../ui/theme/tokens.js';
 import LinkRow from './components/LinkRow.js';
 
@@ -44,7 +45,7 @@ export default function AboutScreen({ navigation }) {
             icon="earth-outline"
             title={t('common.osmAttribution')}
             subtitle={t('about.placeData')}
-            url="https://www.openstreetmap.org/copyright"
+            url={OSM_COPYRIGHT_URL}
           />
           <LinkRow
             icon="map-outline"

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../core/ServicesContext.js';
 import Text from '../Text.js';
 import Touchable from '../Touchable.js';
+import { useOpenUrl } from '../useOpenUrl.js';
 
-const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+export const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 const HIT_SLOP = { top: 14, bottom: 14 };
 
 /** The credit that the ODbL requires wherever the catalogue is shown. */
 export default function OsmAttribution({ style }) {
   const { t } = useTranslation();
-  const { linking } = useServices().adapters;
+  const openUrl = useOpenUrl();
   return (
     <Touchable
       role="link"
       hitSlop={HIT_SLOP}
-      onPress={() => linking.openUrl(COPYRIGHT_URL)}
+      onPress={() => openUrl(OSM_COPYRIGHT_URL)}
       style={style}
     >
       <Text variant="tag" color="textMuted" maxFontSizeMultiplier={1.2}>
