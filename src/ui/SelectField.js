@@ -15,6 +15,7 @@ export default function SelectField({ value, placeholder, icon, onPress, ...fiel
       <Container
         accessible
         aria-label={fieldProps.label}
+        accessibilityHint={fieldProps.error}
         aria-valuetext={value || placeholder}
         onPress={onPress}
         style={[

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import Field from './Field.js';
 import Icon from './Icon.js';
-import { createStyles, useTheme } from './theme/theme.js';
-import { SPACING, TYPOGRAPHY } from './theme/tokens.js';
+import { useTheme } from './theme/theme.js';
 import { useFieldStyles } from './useFieldStyles.js';
 
 /** A labelled TextInput. Props that Field does not take, `ref` included, go to the input. */
@@ -19,7 +18,6 @@ export default function TextField({
   onBlur,
   ...inputProps
 }) {
-  const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -42,12 +40,13 @@ export default function TextField({
         {icon && <Icon name={icon} color="textMuted" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || warning || hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[fieldStyles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
         {trailing}
@@ -56,15 +55,6 @@ export default function TextField({
   );
 }
 
-const useStyles = createStyles(({ colors, isRtl }) => ({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: 0,
-    fontSize: TYPOGRAPHY.rowTitle.fontSize,
-    color: colors.text,
-    textAlign: isRtl ? 'right' : 'left',
-  },
+const styles = StyleSheet.create({
   multiline: { minHeight: 96, textAlignVertical: 'top' },
-}));
+});

@@ -3,13 +3,15 @@ import { ActivityIndicator, TextInput, View } from 'react-native';
 import Icon from '../../../ui/Icon.js';
 import IconButton from '../../../ui/IconButton.js';
 import { createStyles, useTheme } from '../../../ui/theme/theme.js';
-import { RADIUS, SPACING, TYPOGRAPHY } from '../../../ui/theme/tokens.js';
+import { RADIUS } from '../../../ui/theme/tokens.js';
+import { useFieldStyles } from '../../../ui/useFieldStyles.js';
 
 // Longer than any query, because a pasted map link can be.
 const MAX_INPUT_LENGTH = 2000;
 
 export default function SearchInput({ value, isLoading, onChangeText }) {
   const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   return (
@@ -35,7 +37,7 @@ export default function SearchInput({ value, isLoading, onChangeText }) {
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxLength={MAX_INPUT_LENGTH}
         maxFontSizeMultiplier={2}
-        style={styles.input}
+        style={fieldStyles.input}
       />
       {value !== '' && (
         <IconButton
@@ -49,7 +51,7 @@ export default function SearchInput({ value, isLoading, onChangeText }) {
   );
 }
 
-const useStyles = createStyles(({ colors, isRtl }) => ({
+const useStyles = createStyles(({ colors }) => ({
   frame: {
     flex: 1,
     minHeight: 48,
@@ -61,13 +63,4 @@ const useStyles = createStyles(({ colors, isRtl }) => ({
     backgroundColor: colors.card,
   },
   glyph: { width: 42, alignItems: 'center' },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: 0,
-    fontSize: TYPOGRAPHY.rowTitle.fontSize,
-    color: colors.text,
-    textAlign: isRtl ? 'right' : 'left',
-  },
 }));
