@@ -45,7 +45,10 @@ test('fitting one point stops at the maximum zoom', () => {
 
 test('a fitted camera shows every point', () => {
   const createDegreesArbitrary = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
-  const points = fc.array(fc.record({ lat: createDegreesArbitrary(80), lon: createDegreesArbitrary(180) }), { minLength: 1 });
+  const points = fc.array(
+    fc.record({ lat: createDegreesArbitrary(80), lon: createDegreesArbitrary(180) }),
+    { minLength: 1 },
+  );
 
   fc.assert(
     fc.property(points, (pointList) => {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useServices } from '../../core/ServicesContext.js';
 import { useDevicePosition } from '../../places/position/useDevicePosition.js';
 import CategoryDisc from '../../ui/CategoryDisc.js';
@@ -62,6 +62,8 @@ export default function PointPicker({
   async function movePinToDevice() {
     const position = await requestPosition();
     if (!position) {
+      // The keyboard of the surrounding form would cover the snackbar.
+      Keyboard.dismiss();
       showSnackbar({ message: t('map.location.unavailable') });
       return;
     }

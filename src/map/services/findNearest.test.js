@@ -24,7 +24,10 @@ const SPOTS = fc.array(fc.tuple(OFFSETS, fc.constantFrom('toilet', 'water')), {
 // Offsets are in 1e-4 degrees, so that tiles keep the coordinates exactly.
 function movePoint({ lat, lon }, { north, east }) {
   const roundDegrees = (degrees) => Math.round(degrees * 1e4) / 1e4;
-  return { lat: roundDegrees(lat + north / 1e4), lon: roundDegrees(normalizeLongitude(lon + east / 1e4)) };
+  return {
+    lat: roundDegrees(lat + north / 1e4),
+    lon: roundDegrees(normalizeLongitude(lon + east / 1e4)),
+  };
 }
 
 function createPlaces(origin, spots) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../../core/ServicesContext.js';
 import Row from '../../../ui/Row.js';
@@ -15,6 +15,8 @@ export default function RecentSearches({ onSelect }) {
   const { entries, addEntries, clearEntries } = useStore(useServices().searchHistoryStore);
 
   function clearHistory() {
+    // The keyboard would cover the snackbar and its Undo.
+    Keyboard.dismiss();
     clearEntries();
     showSnackbar({ message: t('search.historyCleared'), onUndo: () => addEntries(entries) });
   }
