@@ -23,6 +23,7 @@ export function useFavouriteActions() {
       const favourite = favouriteStore
         .getState()
         .favourites.find(({ place }) => place.id === placeId);
+      if (!favourite) return;
       await favouriteService.removeFavourite(placeId);
       showSnackbar({
         message: t('favourites.removedMessage'),
