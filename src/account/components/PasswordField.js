@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_PASSWORD_LENGTH } from '../../../functions/domain/account.js';
+import { useFormatters } from '../../i18n/useFormatters.js';
 import FormTextField from '../../ui/FormTextField.js';
 import IconButton from '../../ui/IconButton.js';
 import { SPACING } from '../../ui/theme/tokens.js';
@@ -9,8 +10,11 @@ import { SPACING } from '../../ui/theme/tokens.js';
 /** The `password` field of a form. `isNew` asks the password manager to generate one. */
 export default function PasswordField({ isNew, ...fieldProps }) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const [isVisible, setIsVisible] = useState(false);
-  const lengthHint = t('account.validation.passwordTooShort', { minLength: MIN_PASSWORD_LENGTH });
+  const lengthHint = t('account.validation.passwordTooShort', {
+    minLength: formatNumber(MIN_PASSWORD_LENGTH),
+  });
   return (
     <FormTextField
       name="password"

@@ -27,7 +27,9 @@ export function startServerListener({ target, appState, onServerSnapshot, onUnav
   }
 
   restartListener();
-  const unsubscribeAppState = appState.subscribe((isActive) => isActive && hasFailed && restartListener());
+  const unsubscribeAppState = appState.subscribe(
+    (isActive) => isActive && hasFailed && restartListener(),
+  );
 
   function stopListener() {
     unsubscribe();

@@ -24,13 +24,14 @@ function describeChange(place, now, changeAt, formatters) {
   };
 }
 
-function describeOpen(change, { t }) {
+function describeOpen(change, { t, formatters }) {
   if (!change || change.minuteCount > MINUTES_PER_DAY) {
     return { label: t('hours.openAllDay'), color: 'success' };
   }
   const { status, minuteCount, time } = change;
   if (status === 'closed' && minuteCount <= COUNTDOWN_MINUTES) {
-    return { label: t('hours.closesIn', { minutes: minuteCount }), detail: time, color: 'warning' };
+    const minutes = formatters.formatNumber(minuteCount);
+    return { label: t('hours.closesIn', { minutes }), detail: time, color: 'warning' };
   }
   const detail =
     status === 'closed' ? t('hours.until', { time }) : t('hours.untilAtLeast', { time });
@@ -50,7 +51,7 @@ function describeOpening({ dayCount, dayNumber, time }, { t, formatters }) {
 }
 
 function describeClosed(change, context) {
-  const { t } = context;
+  const { t, formatters } = context;
   const closed = { label: t('hours.closed'), color: 'danger' };
   if (!change) return closed;
   const { status, minuteCount, time } = change;
@@ -60,7 +61,8 @@ function describeClosed(change, context) {
       : closed;
   }
   if (minuteCount <= COUNTDOWN_MINUTES) {
-    return { label: t('hours.opensIn', { minutes: minuteCount }), detail: time, color: 'warning' };
+    const minutes = formatters.formatNumber(minuteCount);
+    return { label: t('hours.opensIn', { minutes }), detail: time, color: 'warning' };
   }
   return { ...closed, detail: describeOpening(change, context) };
 }

@@ -116,7 +116,8 @@ export function createCellCache({ storage, clock }) {
         const record = findRecord(geohash);
         return record && readCell(record);
       }),
-    writeCells: (cells, { isPinned = false } = {}) => enqueueOperation(() => writeCells(cells, isPinned)),
+    writeCells: (cells, { isPinned = false } = {}) =>
+      enqueueOperation(() => writeCells(cells, isPinned)),
     invalidateCell: (geohash) =>
       enqueueOperation(() =>
         saveRecords(
