@@ -30,7 +30,11 @@ async function authorizeInvitation(transaction, { tripReference, email }, caller
   }
 
   const query = tripReference.collection('members').where('inviteEmail', '==', email);
-  const statuses = (await transaction.get(query)).docs.map((member) => member.get('status'));
+  const members = (await transaction.get(query)).docs.map((member) => member.data());
+  // Anyone can sign up with any address, so an unverified request does not stand for its holder.
+  const statuses = members
+    .filter(({ status, isEmailVerified }) => status !== 'requested' || isEmailVerified)
+    .map(({ status }) => status);
   if (statuses.includes('invited')) return trip;
   if (statuses.length > 0) {
     const message = `email has a member document with status ${statuses[0]}`;

@@ -22,6 +22,14 @@ async function listInvitations(client) {
   return (await client.callFunction('listInvitations')).invitations;
 }
 
+test('a join request from an unverified account does not block inviting its address', async () => {
+  const trip = await createLinkedTrip();
+  const visitor = await createTravelerClient({ isEmailVerified: false });
+  await visitor.callFunction('updateMembership', { action: 'requestToJoin', token: trip.token });
+
+  await expect(inviteMember(trip, visitor.email)).resolves.toEqual({ mailStatus: 'sent' });
+});
+
 describe('the invitation mail', () => {
   test('names the inviter, the trip and the role, as HTML and as text', async () => {
     const trip = await createLinkedTrip({ startDate: '2027-05-14', endDate: '2027-05-16' });

@@ -1,4 +1,5 @@
-const SEARCH_TIMEOUT_MS = 10_000;
+// Long enough for a cold start of the function on a weak signal.
+const SEARCH_TIMEOUT_MS = 20_000;
 
 // Ranking needs the area, not the traveler's exact position. This is about a kilometre.
 function coarsenPoint({ lat, lon }) {
