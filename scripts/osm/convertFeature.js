@@ -8,11 +8,11 @@ import { getAddress, getNames } from './tags/names.js';
 
 /** Returns `{ entity, alternateNames, address }` with a `Place`, or null. */
 export function convertToPlace(
-  { osmId, editedAt, geometry, tags },
+  { osmId, editedAt, tags, parseGeometry },
   { defaultEditedAt, startedAt },
 ) {
   const fields = getPlaceFields(tags);
-  const point = fields && getInteriorPoint(geometry);
+  const point = fields && getInteriorPoint(parseGeometry());
   if (!point) return null;
   const updatedAt = editedAt ?? defaultEditedAt;
   const place = { id: getOsmPlaceId(osmId), ...fields, osmId, ...point, updatedAt };
@@ -24,11 +24,11 @@ export function convertToPlace(
 }
 
 /** Returns `{ entity, alternateNames }` with a `Locality`, or null. */
-export function convertToLocality({ osmId, geometry, tags }) {
+export function convertToLocality({ osmId, tags, parseGeometry }) {
   // A town's outline repeats its node, which marks the centre.
-  const fields = geometry.type === 'Point' && getLocalityFields(tags);
+  const fields = osmId.startsWith('node/') && getLocalityFields(tags);
   if (!fields) return null;
-  const point = getInteriorPoint(geometry);
+  const point = getInteriorPoint(parseGeometry());
   const countryCode = iso1A2Code([point.lon, point.lat]);
   return {
     entity: { id: getOsmPlaceId(osmId), ...fields, ...point, countryCode },

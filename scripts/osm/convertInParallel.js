@@ -10,9 +10,10 @@ const WORKER_PATH = fileURLToPath(new URL('./conversionWorker.js', import.meta.u
 const MAX_WORKER_COUNT = 8;
 // Below this share of the file, a worker's start costs more than it saves.
 const MIN_BYTE_COUNT_PER_WORKER = 2_000_000;
-const CHUNK_LINE_COUNT = 250;
-// Chunks differ in cost, so each worker has several waiting. This also bounds the memory.
-const QUEUED_CHUNK_COUNT_PER_WORKER = 4;
+const CHUNK_LINE_COUNT = 1000;
+// The workers' shares of a chunk differ in cost, so several chunks wait. This also bounds the memory.
+const QUEUED_CHUNK_COUNT = 8;
+const OPENING_HOURS_TAG = /"opening_hours":"[^"]*/;
 
 function startWorker() {
   const child = fork(WORKER_PATH, { execArgv: [], env: { ...process.env, TZ: 'UTC' } });
@@ -42,8 +43,21 @@ async function* readChunks(file) {
 }
 
 /**
+ * Returns one array of lines per worker. Values that share a compiled schedule have the same
+ * length, so partitioning by length keeps two workers from compiling the same one.
+ */
+function partitionLines(lines, workerCount) {
+  const partitions = Array.from({ length: workerCount }, () => []);
+  lines.forEach((line, lineIndex) => {
+    const partitionKey = line.match(OPENING_HOURS_TAG)?.[0].length ?? lineIndex;
+    partitions[partitionKey % workerCount].push(line);
+  });
+  return partitions;
+}
+
+/**
  * Yields `{ placeRecords, localityRecords, completedFraction }` for each chunk of the file from
- * `exportFeatures`, in order. `options` are those of `convertToPlace`.
+ * `exportFeatures`. `options` are those of `convertToPlace`.
  */
 export async function* convertInParallel(featuresPath, options) {
   const file = await open(featuresPath);
@@ -51,26 +65,27 @@ export async function* convertInParallel(featuresPath, options) {
   const usefulWorkerCount = Math.ceil(size / MIN_BYTE_COUNT_PER_WORKER);
   const workerCount = Math.min(usefulWorkerCount, availableParallelism(), MAX_WORKER_COUNT);
   const workers = Array.from({ length: workerCount }, startWorker);
-  const pendingChunks = [];
+  const pendingEndByteOffsets = [];
 
   async function receiveOldestChunk() {
-    const { worker, endByteOffset } = pendingChunks.shift();
-    return { ...(await worker.receiveResult()), completedFraction: endByteOffset / size };
+    const results = await Promise.all(workers.map((worker) => worker.receiveResult()));
+    return {
+      placeRecords: results.flatMap(({ placeRecords }) => placeRecords),
+      localityRecords: results.flatMap(({ localityRecords }) => localityRecords),
+      completedFraction: pendingEndByteOffsets.shift() / size,
+    };
   }
 
   try {
-    let chunkCount = 0;
     for await (const { lines, endByteOffset } of readChunks(file)) {
-      const worker = workers[chunkCount % workerCount];
-      chunkCount += 1;
-      // A failed send means that the worker has exited, which `receiveResult` reports.
-      worker.child.send({ lines, options }, () => {});
-      pendingChunks.push({ worker, endByteOffset });
-      if (pendingChunks.length === workerCount * QUEUED_CHUNK_COUNT_PER_WORKER) {
-        yield await receiveOldestChunk();
-      }
+      partitionLines(lines, workerCount).forEach((partition, workerIndex) => {
+        // A failed send means that the worker has exited, which `receiveResult` reports.
+        workers[workerIndex].child.send({ lines: partition, options }, () => {});
+      });
+      pendingEndByteOffsets.push(endByteOffset);
+      if (pendingEndByteOffsets.length === QUEUED_CHUNK_COUNT) yield await receiveOldestChunk();
     }
-    while (pendingChunks.length > 0) yield await receiveOldestChunk();
+    while (pendingEndByteOffsets.length > 0) yield await receiveOldestChunk();
   } finally {
     for (const { child } of workers) child.kill();
     await file.close();

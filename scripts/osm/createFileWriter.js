@@ -16,13 +16,13 @@ export async function createFileWriter(outputPath) {
     },
     // Localities serve only search, which needs Firestore.
     addLocality() {},
-    async commit() {
+    async commitImport() {
       await flushLines();
       await file.close();
       await rename(partialPath, outputPath);
       return { removedCount: 0 };
     },
-    async close() {
+    async closeWriter() {
       await file.close();
       await rm(partialPath, { force: true });
     },

@@ -75,9 +75,9 @@ export async function importOsm({
     writer = await createWriter({ outputPath, run, bounds, allowsMassRemoval, signal, onProgress });
     const chunks = convertInParallel(featuresPath, { ...run, defaultEditedAt: createdAt });
     const counts = await writeChunks(chunks, writer, { signal, onProgress });
-    return { ...counts, ...(await writer.commit(counts)) };
+    return { ...counts, ...(await writer.commitImport(counts)) };
   } finally {
-    await writer?.close();
+    await writer?.closeWriter();
     await rm(temporaryDirectory, { recursive: true, force: true });
   }
 }

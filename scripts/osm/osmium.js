@@ -3,6 +3,8 @@ import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+const PROPERTIES_MEMBER = ',"properties":';
+
 async function runOsmium(commandArguments, signal) {
   try {
     const { stdout } = await promisify(execFile)('osmium', commandArguments, { signal });
@@ -75,12 +77,17 @@ export async function exportFeatures({
   return featuresPath;
 }
 
-/** Returns `{ osmId, editedAt, geometry, tags }` for a line of the file from `exportFeatures`. */
+/**
+ * Returns `{ osmId, editedAt, tags, parseGeometry }` for a line of the file from `exportFeatures`.
+ * The geometry is parsed on demand, because the tags rule out most polygons.
+ */
 export function parseFeature(line) {
+  const propertiesIndex = line.indexOf(PROPERTIES_MEMBER);
+  const parseGeometry = () => JSON.parse(`${line.slice(0, propertiesIndex)}}`).geometry;
   // The attributes stay among the tags: no rule reads them, and a copy costs more than the parse.
-  const { geometry, properties: tags } = JSON.parse(line);
+  const tags = JSON.parse(line.slice(propertiesIndex + PROPERTIES_MEMBER.length, -1));
   const { '@type': type, '@id': id, '@timestamp': timestampSeconds } = tags;
   // A file without metadata has the timestamp 0 or 1.
   const editedAt = timestampSeconds > 1 ? timestampSeconds * 1000 : null;
-  return { osmId: `${type}/${id}`, editedAt, geometry, tags };
+  return { osmId: `${type}/${id}`, editedAt, tags, parseGeometry };
 }

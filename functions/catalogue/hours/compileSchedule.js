@@ -6,6 +6,7 @@ import { evaluateDay, parseHours, runInUtc } from './evaluation.js';
 import { getHolidays, removeHolidayRules } from './holidays.js';
 import { summarizeDays } from './summarizeDays.js';
 import { createSunDayEvaluator, hasSunEvents } from './sunEvents.js';
+import { compileWithTimeRanks } from './timeRanks.js';
 
 // Any country with a holiday table, for parses whose result does not depend on the holidays.
 const NEUTRAL_LOCATION = { countryCode: 'de' };
@@ -21,10 +22,10 @@ const MAX_CACHE_ENTRY_COUNT = 20_000;
 const analyses = createBoundedCache(MAX_CACHE_ENTRY_COUNT);
 const datedSchedules = createBoundedCache(MAX_CACHE_ENTRY_COUNT);
 
-/** Returns the result of compile, or null when opening_hours rejects the value by throwing. */
-function tryCompile(compile) {
+/** Returns the result of compileValue, or null when opening_hours rejects the value by throwing. */
+function compileOrNull(compileValue) {
   try {
-    return runInUtc(compile);
+    return runInUtc(compileValue);
   } catch {
     return null;
   }
@@ -63,6 +64,14 @@ function isSeasonal(canonicalValue) {
   return DATE_SELECTOR.test(canonicalValue) || hasSunEvents(canonicalValue);
 }
 
+/** Returns false when every time range of canonicalValue ends on the day on which it starts. */
+function mayCrossMidnight(canonicalValue) {
+  const ranges = [...canonicalValue.matchAll(/(\d\d:\d\d)-(\d\d:\d\d)/g)];
+  return (
+    canonicalValue.includes('+') || ranges.some(([, start, end]) => end <= start || end > '24:00')
+  );
+}
+
 /** Returns a function from a day number to its encoded pattern. */
 function createPatternEvaluator(canonicalValue, location, holidays) {
   if (hasSunEvents(canonicalValue)) {
@@ -73,13 +82,17 @@ function createPatternEvaluator(canonicalValue, location, holidays) {
   const evaluatePattern = (dayNumber) => encodeDayPattern(evaluateDay(hours, dayNumber));
   if (isSeasonal(canonicalValue)) return evaluatePattern;
 
-  // With only weekdays and holidays, about 20 kinds of day stand for the whole range.
-  const patternsByDayKind = createBoundedCache(DATED_DAY_COUNT);
-  return (dayNumber) =>
-    patternsByDayKind.getOrCompute(
-      `${getWeekdayIndex(dayNumber)} ${holidays.has(dayNumber)} ${holidays.has(dayNumber - 1)}`,
-      () => evaluatePattern(dayNumber),
-    );
+  // With only weekdays and holidays, 14 kinds of day stand for the whole range, or about 20 when
+  // the previous day's hours can reach into a day.
+  const dependsOnPreviousDay = mayCrossMidnight(canonicalValue);
+  const patternsByDayKind = [];
+  return (dayNumber) => {
+    const followsHoliday = dependsOnPreviousDay && holidays.has(dayNumber - 1);
+    const holidayKind = Number(holidays.has(dayNumber)) + 2 * Number(followsHoliday);
+    const dayKind = holidayKind * DAYS_PER_WEEK + getWeekdayIndex(dayNumber);
+    patternsByDayKind[dayKind] ??= evaluatePattern(dayNumber);
+    return patternsByDayKind[dayKind];
+  };
 }
 
 function compileDatedSchedule(canonicalValue, location, firstDayNumber) {
@@ -128,6 +141,20 @@ function getFirstDayNumber(compiledAtMs) {
   return Date.UTC(date.getUTCFullYear(), date.getUTCMonth()) / MS_PER_DAY;
 }
 
+function getCachedSchedule(value, placeLocation, compiledAtMs) {
+  const analysis = analyses.getOrCompute(value, () => compileOrNull(() => analyzeValue(value)));
+  if (!analysis) return null;
+  if (analysis.schedule) return analysis.schedule;
+
+  const { canonicalValue } = analysis;
+  const location = getRelevantLocation(canonicalValue, placeLocation);
+  const firstDayNumber = getFirstDayNumber(compiledAtMs);
+  return datedSchedules.getOrCompute(
+    JSON.stringify([canonicalValue, location, firstDayNumber]),
+    () => compileOrNull(() => compileDatedSchedule(canonicalValue, location, firstDayNumber)),
+  );
+}
+
 /**
  * Returns the schedule string for getOpenState, or null when openingHours is missing or cannot be
  * evaluated. Dated exceptions cover at least 400 days from compiledAtMs.
@@ -138,15 +165,7 @@ export function compileSchedule({ openingHours, lat, lon, timeZone }, compiledAt
   // School holidays are regional, and a place's region is not known.
   if (!value || /\bSH\b/.test(value)) return null;
 
-  const analysis = analyses.getOrCompute(value, () => tryCompile(() => analyzeValue(value)));
-  if (!analysis) return null;
-  if (analysis.schedule) return analysis.schedule;
-
-  const { canonicalValue } = analysis;
-  const location = getRelevantLocation(canonicalValue, { lat, lon, timeZone });
-  const firstDayNumber = getFirstDayNumber(compiledAtMs);
-  return datedSchedules.getOrCompute(
-    JSON.stringify([canonicalValue, location, firstDayNumber]),
-    () => tryCompile(() => compileDatedSchedule(canonicalValue, location, firstDayNumber)),
+  return compileWithTimeRanks(value, (text) =>
+    getCachedSchedule(text, { lat, lon, timeZone }, compiledAtMs),
   );
 }

@@ -12,12 +12,12 @@ const AUCKLAND = { lat: -36.85, lon: 174.76, timeZone: 'Pacific/Auckland' };
 // opening_hours has no holiday table for the Maldives.
 const MALE = { lat: 4.175, lon: 73.51, timeZone: 'Indian/Maldives' };
 
-function compile(openingHours, location = BERLIN, compiledAtMs = COMPILED_AT_MS) {
+function compileHours(openingHours, location = BERLIN, compiledAtMs = COMPILED_AT_MS) {
   return compileSchedule({ openingHours, ...location }, compiledAtMs);
 }
 
 function getStatus(openingHours, isoInstant, location = BERLIN) {
-  const place = { ...location, schedule: compile(openingHours, location) };
+  const place = { ...location, schedule: compileHours(openingHours, location) };
   return getOpenStatus(place, new Date(isoInstant));
 }
 
@@ -59,7 +59,7 @@ describe('closures', () => {
   test.each(['closed', 'off', '24/7 closed'])(
     '"%s" is closed on every day of the week',
     (value) => {
-      expect(decodeSchedule(compile(value)).patterns).toEqual(['c']);
+      expect(decodeSchedule(compileHours(value)).patterns).toEqual(['c']);
     },
   );
 
@@ -106,14 +106,14 @@ describe('public holidays', () => {
     'Mo-Sa 09:00-19:00, PH 20:00-22:00',
     'Mo-Sa 09:00-19:00; PH Mo-Fr off "see PH; notice"',
   ])('without a holiday table, "%s" uses its weekly hours and says so', (value) => {
-    const schedule = decodeSchedule(compile(value, MALE));
+    const schedule = decodeSchedule(compileHours(value, MALE));
 
-    const { week, patterns } = decodeSchedule(compile('Mo-Sa 09:00-19:00'));
+    const { week, patterns } = decodeSchedule(compileHours('Mo-Sa 09:00-19:00'));
     expect(schedule).toMatchObject({ week, patterns, mayDifferOnHolidays: true });
   });
 
   test('without a holiday table, a value with only holiday rules has no schedule', () => {
-    expect(compile('PH off', MALE)).toBeNull();
+    expect(compileHours('PH off', MALE)).toBeNull();
   });
 });
 
@@ -133,7 +133,10 @@ describe('dated hours', () => {
   });
 
   test('a schedule compiled on the last day of a month lasts 400 days', () => {
-    const place = { ...BERLIN, schedule: compile('24/7; PH off', BERLIN, Date.UTC(2027, 0, 31)) };
+    const place = {
+      ...BERLIN,
+      schedule: compileHours('24/7; PH off', BERLIN, Date.UTC(2027, 0, 31)),
+    };
 
     expect(getOpenStatus(place, new Date(Date.UTC(2027, 0, 31 + 400, 12)))).toBe('open');
   });
@@ -144,7 +147,7 @@ describe('dated hours', () => {
 
   test('compiling again in the same month gives the same schedule', () => {
     const [early, late] = [5, 25].map((day) =>
-      compile('24/7; PH off', BERLIN, Date.UTC(2027, 2, day)),
+      compileHours('24/7; PH off', BERLIN, Date.UTC(2027, 2, day)),
     );
 
     expect(late).toBe(early);
@@ -194,11 +197,11 @@ test.each([
   'Mo-Fr 08:00-18:80',
   'Mo-Fr 08:00-16:00; SH off',
 ])('%p has no schedule', (value) => {
-  expect(compile(value)).toBeNull();
+  expect(compileHours(value)).toBeNull();
 });
 
 test('leading separators are ignored', () => {
-  expect(compile(`${'; '.repeat(60)}24/7`)).toBe(compile('24/7'));
+  expect(compileHours(`${'; '.repeat(60)}24/7`)).toBe(compileHours('24/7'));
 });
 
 test("the process's time zone does not affect a schedule", () => {

@@ -42,6 +42,8 @@ export function evaluateDay(hours, dayNumber) {
  */
 export function runInUtc(callback) {
   const timeZone = process.env.TZ;
+  // Each assignment to TZ discards the engine's date caches.
+  if (timeZone === 'UTC') return callback();
   process.env.TZ = 'UTC';
   try {
     return callback();

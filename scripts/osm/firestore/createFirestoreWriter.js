@@ -25,7 +25,7 @@ function createBatcher(batchSize, taskPool, writeBatch) {
   return { addRecord, flushRecords };
 }
 
-/** Returns a writer that replaces the extract `run.extractId`. Only `commit` removes anything. */
+/** Returns a writer that replaces the extract `run.extractId`. Only `commitImport` removes anything. */
 export function createFirestoreWriter({ run, bounds, allowsMassRemoval, signal, onProgress }) {
   const { extractId } = run;
   if (!extractId) throw new Error(`extractId must not be empty, got "${extractId}"`);
@@ -35,7 +35,7 @@ export function createFirestoreWriter({ run, bounds, allowsMassRemoval, signal, 
     writeLocalities(batch, run),
   );
 
-  async function commit({ placeCount }) {
+  async function commitImport({ placeCount }) {
     await places.flushRecords();
     await localities.flushRecords();
     await taskPool.waitForTasks();
@@ -53,7 +53,7 @@ export function createFirestoreWriter({ run, bounds, allowsMassRemoval, signal, 
   return {
     addPlace: places.addRecord,
     addLocality: localities.addRecord,
-    commit,
-    close: taskPool.waitUntilIdle,
+    commitImport,
+    closeWriter: taskPool.waitUntilIdle,
   };
 }

@@ -93,5 +93,5 @@ export function getPlaceFields(tags) {
     ownerNames,
     ...detailGroups,
   ]);
-  return { ...PLACE_DEFAULTS, ...requiredFields, ...knownFields };
+  return Object.assign({}, PLACE_DEFAULTS, requiredFields, knownFields);
 }
