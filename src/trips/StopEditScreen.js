@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   MAX_STOP_NAME_LENGTH,
   MAX_STOP_NOTE_LENGTH,
@@ -8,10 +7,9 @@ import {
 import Button from '../ui/Button.js';
 import ErrorBanner from '../ui/ErrorBanner.js';
 import FormTextField from '../ui/FormTextField.js';
-import Row from '../ui/Row.js';
 import Screen from '../ui/Screen.js';
 import Text from '../ui/Text.js';
-import { SPACING } from '../ui/theme/tokens.js';
+import FieldRow from './components/FieldRow.js';
 import MissingTrip from './components/MissingTrip.js';
 import StopDateField from './components/StopDateField.js';
 import StopLocationFields from './components/StopLocationFields.js';
@@ -50,8 +48,8 @@ function StopForm({ trip, stop }) {
         returnKeyType="done"
         getErrorText={(fieldError) => getErrorText(fieldError, MAX_STOP_NAME_LENGTH)}
       />
-      <Row isWrapping style={styles.fields}>
-        <StopDateField control={control} trip={trip} style={styles.field} />
+      <FieldRow>
+        <StopDateField control={control} trip={trip} />
         <FormTextField
           control={control}
           name="estCost"
@@ -59,9 +57,8 @@ function StopForm({ trip, stop }) {
           inputMode="decimal"
           trailing={<Text color="textMuted">{trip.currency}</Text>}
           getErrorText={getErrorText}
-          style={styles.field}
         />
-      </Row>
+      </FieldRow>
       <FormTextField
         control={control}
         name="note"
@@ -84,8 +81,3 @@ export default function StopEditScreen({ route }) {
   };
   return <StopForm trip={trip} stop={stop} />;
 }
-
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start', rowGap: SPACING.lg },
-  field: { flexGrow: 1, flexBasis: 165 },
-});

@@ -10,7 +10,7 @@ import { useTripDates } from '../hooks/useTripDates.js';
 import MonthCalendar from './MonthCalendar.js';
 
 /** The `date` field of the stop form. A date outside `trip` gets a warning but can be saved. */
-export default function StopDateField({ control, trip, style }) {
+export default function StopDateField({ control, trip }) {
   const { t } = useTranslation();
   const { formatDay } = useTripDates();
   const { field } = useController({ control, name: 'date' });
@@ -35,7 +35,6 @@ export default function StopDateField({ control, trip, style }) {
         placeholder={t('stop.noDate')}
         warning={isStopDateOutOfRange(field.value, trip) ? t('stop.outsideTripDates') : undefined}
         onPress={openPicker}
-        style={style}
       />
       <ModalSheet
         isVisible={isPickerVisible}

@@ -8,8 +8,8 @@ import ModalSheet from '../../ui/ModalSheet.js';
 import Row from '../../ui/Row.js';
 import SegmentedControl from '../../ui/SegmentedControl.js';
 import SelectField from '../../ui/SelectField.js';
-import { SPACING } from '../../ui/theme/tokens.js';
 import { useFieldErrorText } from '../hooks/useFieldErrorText.js';
+import FieldRow from './FieldRow.js';
 import MonthCalendar from './MonthCalendar.js';
 
 const FIELD_NAMES = ['startDate', 'endDate'];
@@ -82,7 +82,7 @@ export default function TripDateFields({ control, isReadOnly, onValidate }) {
 
   return (
     <>
-      <Row isWrapping style={styles.fields}>
+      <FieldRow>
         {FIELD_NAMES.map((name) => (
           <SelectField
             key={name}
@@ -92,10 +92,9 @@ export default function TripDateFields({ control, isReadOnly, onValidate }) {
             placeholder={t('stop.noDate')}
             error={getErrorText(controllers[name].fieldState.error)}
             onPress={isReadOnly ? undefined : () => openPicker(name)}
-            style={styles.field}
           />
         ))}
-      </Row>
+      </FieldRow>
       <ModalSheet
         isVisible={isPickerVisible}
         title={t('tripForm.dates')}
@@ -122,8 +121,4 @@ export default function TripDateFields({ control, isReadOnly, onValidate }) {
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start', rowGap: SPACING.lg },
-  field: { flexGrow: 1, flexBasis: 165 },
-  button: { flex: 1 },
-});
+const styles = StyleSheet.create({ button: { flex: 1 } });
