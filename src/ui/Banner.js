@@ -3,7 +3,7 @@ import Icon from './Icon.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 import { useTheme } from './theme/theme.js';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES } from './theme/tokens.js';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, TONES } from './theme/tokens.js';
 
 const ACTION_HIT_SLOP = 12;
 
@@ -15,10 +15,12 @@ export default function Banner({
   message,
   actionLabel,
   onAction,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
 }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const textProps = { color: foreground, maxFontSizeMultiplier };
   return (
     <View
       aria-live="polite"
@@ -28,19 +30,19 @@ export default function Banner({
       <View style={styles.content}>
         <View accessible role="alert" style={styles.texts}>
           {title && (
-            <Text variant="secondaryStrong" color={foreground}>
+            <Text variant="secondaryStrong" {...textProps}>
               {title}
             </Text>
           )}
           {message && (
-            <Text variant="secondary" color={foreground}>
+            <Text variant="secondary" {...textProps}>
               {message}
             </Text>
           )}
         </View>
         {actionLabel && (
           <Touchable onPress={onAction} hitSlop={ACTION_HIT_SLOP}>
-            <Text variant="bodyStrong" color={foreground} style={styles.action}>
+            <Text variant="bodyStrong" {...textProps} style={styles.action}>
               {actionLabel}
             </Text>
           </Touchable>

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import Field from './Field.js';
 import Icon from './Icon.js';
 import { useTheme } from './theme/theme.js';
+import { MAX_FONT_SCALE } from './theme/tokens.js';
 import { useFieldStyles } from './useFieldStyles.js';
 
 /** A labelled TextInput. Props that Field does not take, `ref` included, go to the input. */
@@ -41,7 +42,7 @@ export default function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error || warning || hint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={() => setIsFocused(true)}

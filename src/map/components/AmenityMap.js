@@ -13,11 +13,10 @@ import { useViewPlaces } from '../hooks/useViewPlaces.js';
 import LocationDot from '../layers/LocationDot.js';
 import PinLayer from '../layers/PinLayer.js';
 import { MIN_PLACE_ZOOM, NEAR_ME_ZOOM } from '../services/viewCells.js';
-import LocationBanner from './LocationBanner.js';
 import MapHeader from './MapHeader.js';
+import MapNotices from './MapNotices.js';
 import NearestSheet from './NearestSheet.js';
 import PlaceSheet from './PlaceSheet.js';
-import ViewHint from './ViewHint.js';
 
 const ZOOM_IN_STEP = 5;
 
@@ -94,10 +93,13 @@ export default function AmenityMap({ navigation, route }) {
         onOpenSearch={() => navigation.navigate('Search', { near: center })}
         onOpenFilters={openFilters}
       >
-        {isLocationBannerShown && (
-          <LocationBanner onNearMe={showNearMe} onDismiss={() => setIsLocationBannerShown(false)} />
-        )}
-        {hint && <ViewHint hint={hint} onPress={hintActions[hint]} />}
+        <MapNotices
+          isLocationBannerShown={isLocationBannerShown}
+          hint={hint}
+          onPressHint={hintActions[hint]}
+          onNearMe={showNearMe}
+          onDismiss={() => setIsLocationBannerShown(false)}
+        />
       </MapHeader>
       <NearestSheet
         heights={layout.listHeights}

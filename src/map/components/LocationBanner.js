@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../core/ServicesContext.js';
-import { useDevicePosition } from '../../places/position/useDevicePosition.js';
 import Banner from '../../ui/Banner.js';
 import IconButton from '../../ui/IconButton.js';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE } from '../../ui/theme/tokens.js';
 
-/** Says why there is no position, and offers the way to get one. */
-export default function LocationBanner({ onNearMe, onDismiss }) {
+/** Says why the location `status` gives no position, and offers the way to get one. */
+export default function LocationBanner({ status, onNearMe, onDismiss }) {
   const { t } = useTranslation();
   const { linking } = useServices().adapters;
-  const { status } = useDevicePosition();
   const action = {
     denied: { actionLabel: t('map.location.allow'), onAction: onNearMe },
     blocked: {
@@ -21,7 +19,6 @@ export default function LocationBanner({ onNearMe, onDismiss }) {
     servicesOff: { actionLabel: t('common.retry'), onAction: onNearMe },
     timeout: { actionLabel: t('common.retry'), onAction: onNearMe },
   }[status];
-  if (!action) return null;
 
   return (
     <View>
@@ -29,6 +26,7 @@ export default function LocationBanner({ onNearMe, onDismiss }) {
         tone="primary"
         icon="location-outline"
         message={t(`map.location.${status}`)}
+        maxFontSizeMultiplier={1.4}
         {...action}
         style={styles.banner}
       />

@@ -29,6 +29,7 @@ export default function MapHeader({ isCompact, isOffline, onOpenSearch, onOpenFi
             icon="cloud-offline-outline"
             title={t('common.offline')}
             message={isCompact ? undefined : t('map.offlineMessage')}
+            maxFontSizeMultiplier={1.4}
             style={styles.banner}
           />
         )}

@@ -1,6 +1,7 @@
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { field: 10, card: 12, sheet: 20, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
 export const PRESSED_STYLE = { opacity: 0.6 };
 export const DISABLED_STYLE = { opacity: 0.45 };
 export const FLOATING_SHADOW = '0px 2px 8px rgba(16, 24, 40, 0.18)';
