@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { canEditStops } from '../../functions/domain/trip.js';
 import { useServices } from '../core/ServicesContext.js';
+import Button from '../ui/Button.js';
 import EmptyState from '../ui/EmptyState.js';
 import IconButton from '../ui/IconButton.js';
 import Row from '../ui/Row.js';
@@ -111,7 +112,9 @@ export default function StopScreen({ route, navigation }) {
   if (index === -1) {
     return (
       <Screen title={trip.title}>
-        <EmptyState icon="flag" tone="warning" title={t('stop.gone')} />
+        <EmptyState icon="flag" tone="warning" title={t('stop.gone')}>
+          <Button label={t('common.close')} onPress={() => navigation.goBack()} />
+        </EmptyState>
       </Screen>
     );
   }
