@@ -30,7 +30,6 @@ export default function StopDateField({ control, trip }) {
     <>
       <SelectField
         label={t('stopForm.date')}
-        icon="calendar-outline"
         value={field.value && formatDay(field.value)}
         placeholder={t('stop.noDate')}
         warning={isStopDateOutOfRange(field.value, trip) ? t('stop.outsideTripDates') : undefined}

@@ -87,7 +87,6 @@ export default function TripDateFields({ control, isReadOnly, onValidate }) {
           <SelectField
             key={name}
             label={t(`tripForm.${name}`)}
-            icon="calendar-outline"
             value={range[name] && formatDate(range[name])}
             placeholder={t('stop.noDate')}
             error={getErrorText(controllers[name].fieldState.error)}
