@@ -38,6 +38,7 @@ test.each([
   ['Trips', 'Plan your first trip'],
   ['Favourites', 'Save places from the map'],
 ])('%s loads on Retry after storage could not be read', async (tabName, emptyTitle) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const storage = createMemoryStorage();
   const getAllKeys = jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('I/O error'));
   const app = await launchApp({ account: await createAccount(), storage });
