@@ -93,6 +93,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   row: { paddingHorizontal: SPACING.md },
   removedRow: { paddingVertical: SPACING.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 1 },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
 }));

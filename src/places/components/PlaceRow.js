@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getBearingDegrees, getDistanceMeters } from '../../../functions/domain/geometry.js';
 import CategoryDisc from '../../ui/CategoryDisc.js';
 import Icon from '../../ui/Icon.js';
@@ -17,12 +17,25 @@ import { useDevicePosition } from '../position/useDevicePosition.js';
 import OpenStateText from './OpenStateText.js';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
+// Above this, the distance moves below the name, which would otherwise break inside its words.
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 function describeHeading(position, place, { t, formatters }) {
   const bearingDegrees = getBearingDegrees(position, place);
   const distance = formatters.formatDistance(getDistanceMeters(position, place));
   const compassPoint = COMPASS_POINTS[Math.round(bearingDegrees / 45) % COMPASS_POINTS.length];
   return { bearingDegrees, distance, label: t(`place.directions.${compassPoint}`, { distance }) };
+}
+
+function HeadingLabel({ heading: { bearingDegrees, distance } }) {
+  return (
+    <Row gap={SPACING.xs}>
+      <View style={{ transform: [{ rotate: `${Math.round(bearingDegrees)}deg` }] }}>
+        <Icon name="material:navigation" size={16} color="link" />
+      </View>
+      <Text variant="bodyStrong">{distance}</Text>
+    </Row>
+  );
 }
 
 /**
@@ -32,11 +45,13 @@ function describeHeading(position, place, { t, formatters }) {
 function PlaceRow({ place, category, onPress, style, ...touchableProps }) {
   const context = useTextContext();
   const { position } = useDevicePosition();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const shownCategory = getShownCategory(place, category);
   const title = getPlaceTitle(place, shownCategory, context);
   const openState = describeOpenState(place, useCurrentTime(), context);
   const tags = getPlaceTags(place, shownCategory, context);
   const heading = position && describeHeading(position, place, context);
+  const headingLabel = heading && <HeadingLabel heading={heading} />;
   const spokenParts = [
     title,
     heading?.label,
@@ -65,17 +80,9 @@ function PlaceRow({ place, category, onPress, style, ...touchableProps }) {
             ))}
           </Row>
         )}
+        {isStacked && headingLabel}
       </View>
-      {heading && (
-        <Row gap={SPACING.xs}>
-          <View style={{ transform: [{ rotate: `${Math.round(heading.bearingDegrees)}deg` }] }}>
-            <Icon name="material:navigation" size={16} color="link" />
-          </View>
-          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-            {heading.distance}
-          </Text>
-        </Row>
-      )}
+      {!isStacked && headingLabel}
     </Touchable>
   );
 }

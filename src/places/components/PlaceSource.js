@@ -11,7 +11,7 @@ export default function PlaceSource({ place, onSuggest }) {
   const { t, formatters } = useTextContext();
   const source = t(`place.sources.${place.source}`);
   return (
-    <Row isWrapping gap={0} style={styles.footer}>
+    <Row isWrapping style={styles.footer}>
       <View style={styles.texts}>
         <Text variant="tag" color="textMuted">
           {t('place.sourceUpdated', {
@@ -36,7 +36,7 @@ export default function PlaceSource({ place, onSuggest }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { justifyContent: 'space-between', columnGap: 8 },
+  footer: { justifyContent: 'space-between' },
   texts: { flexShrink: 1, gap: 2 },
   link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import { ActivityIndicator, TextInput, View } from 'react-native';
 import Icon from '../../../ui/Icon.js';
 import IconButton from '../../../ui/IconButton.js';
 import { createStyles, useTheme } from '../../../ui/theme/theme.js';
-import { MAX_FONT_SCALE, RADIUS } from '../../../ui/theme/tokens.js';
+import { RADIUS } from '../../../ui/theme/tokens.js';
 import { useFieldStyles } from '../../../ui/useFieldStyles.js';
 
 // Longer than any query, because a pasted map link can be.
@@ -36,7 +36,7 @@ export default function SearchInput({ value, isLoading, onChangeText }) {
         enterKeyHint="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxLength={MAX_INPUT_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={1.4}
         style={fieldStyles.input}
       />
       {value !== '' && (
