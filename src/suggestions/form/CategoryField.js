@@ -80,6 +80,7 @@ const useStyles = createStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xs,

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { WEEKDAY_INDEXES, parseTimeOfDay } from '../../../functions/domain/weeklyHours.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import Field from '../../ui/Field.js';
@@ -12,10 +12,15 @@ import { createStyles } from '../../ui/theme/theme.js';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/tokens.js';
 import { toggleValue } from './toggleValue.js';
 
+// On a narrower window the seven days take two rows.
+const MIN_SINGLE_ROW_WIDTH = 362;
+
 function DaysInput({ control, name }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoRows = width < MIN_SINGLE_ROW_WIDTH * Math.max(1, fontScale);
   const { field, fieldState } = useController({ control, name });
   return (
     <Field error={fieldState.error && t(fieldState.error.message)}>
@@ -30,7 +35,7 @@ function DaysInput({ control, name }) {
               aria-checked={isSelected}
               hitSlop={2}
               onPress={() => field.onChange(toggleValue(WEEKDAY_INDEXES, field.value, day))}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={[styles.day, hasTwoRows && styles.wideDay, isSelected && styles.selectedDay]}
             >
               <Text variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'text'}>
                 {formatWeekday(day)}
@@ -108,6 +113,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.neutralContainer,
   },
+  wideDay: { minWidth: '22%' },
   selectedDay: { backgroundColor: colors.primary },
   times: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   time: { flex: 1 },

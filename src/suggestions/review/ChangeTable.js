@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCoordinates } from '../../../functions/domain/coordinates.js';
 import { getDistanceMeters } from '../../../functions/domain/geometry.js';
 import { useFormatters } from '../../i18n/useFormatters.js';
@@ -9,8 +9,13 @@ import { SPACING } from '../../ui/theme/tokens.js';
 import { formatFieldValue, getFieldLabel } from '../fieldText.js';
 import { listChanges } from '../listChanges.js';
 
+// When both do not fit, as with large text, the values move below the label.
+const LABEL_WIDTH = 104;
+const MIN_VALUE_WIDTH = 136;
+
 function ChangeRow({ label, currentText, suggestedText, hint }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const spokenValue = currentText
     ? t('suggestions.review.changeLabel', { currentText, suggestedText })
     : suggestedText;
@@ -20,10 +25,14 @@ function ChangeRow({ label, currentText, suggestedText, hint }) {
       aria-label={[label, spokenValue, hint].filter(Boolean).join(', ')}
       style={styles.row}
     >
-      <Text variant="secondary" color="textMuted" style={styles.label}>
+      <Text
+        variant="secondary"
+        color="textMuted"
+        style={[styles.label, { flexBasis: LABEL_WIDTH * fontScale }]}
+      >
         {label}
       </Text>
-      <View style={styles.values}>
+      <View style={[styles.values, { flexBasis: MIN_VALUE_WIDTH * fontScale }]}>
         {currentText && (
           <Text color="textMuted" style={styles.currentText}>
             {currentText}
@@ -84,12 +93,13 @@ export default function ChangeTable({ payload, currentPlace }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
-  label: { flex: 2 },
-  values: { flex: 4, gap: 2 },
+  label: { flexShrink: 1 },
+  values: { flexGrow: 1, flexShrink: 1, gap: 2 },
   currentText: { textDecorationLine: 'line-through' },
 });

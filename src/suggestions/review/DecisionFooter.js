@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../../core/ServicesContext.js';
 import { useAsyncAction } from '../../core/useAsyncAction.js';
+import ButtonRow from '../../sharing/components/ButtonRow.js';
 import Button from '../../ui/Button.js';
-import Row from '../../ui/Row.js';
 import { useSnackbar } from '../../ui/useSnackbar.js';
 import DecisionSheet from './DecisionSheet.js';
 
@@ -29,23 +28,21 @@ export default function DecisionFooter({ suggestion, canApprove }) {
 
   return (
     <>
-      <Row>
+      <ButtonRow>
         <Button
           variant="danger"
           icon="close"
           label={t('suggestions.review.reject')}
           onPress={() => setDraft({ suggestion, status: 'rejected' })}
-          style={styles.button}
         />
         {canApprove && (
           <Button
             icon="checkmark"
             label={t('suggestions.review.approve')}
             onPress={() => setDraft({ suggestion, status: 'approved' })}
-            style={styles.button}
           />
         )}
-      </Row>
+      </ButtonRow>
       {['approved', 'rejected'].map((status) => (
         <DecisionSheet
           key={status}
@@ -59,5 +56,3 @@ export default function DecisionFooter({ suggestion, canApprove }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });
