@@ -2,13 +2,14 @@ import { Text as NativeText } from 'react-native';
 import { useTheme } from './theme/theme.js';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from './theme/tokens.js';
 
-const COORDINATES_PATTERN = /^-?[\d.]+, -?[\d.]+$/;
+// Coordinates, or a scoped package name.
+const LEFT_TO_RIGHT_PATTERN = /^(-?[\d.]+, -?[\d.]+|@[\w/-]+)$/;
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
-/** A right-to-left paragraph would swap latitude and longitude and move their minus signs. */
-function preserveCoordinateOrder(content) {
-  const isCoordinates = typeof content === 'string' && COORDINATES_PATTERN.test(content);
-  return isCoordinates ? LEFT_TO_RIGHT_MARK + content : content;
+/** A right-to-left paragraph would swap latitude and longitude and move a leading `-` or `@`. */
+function preserveTextOrder(content) {
+  const isLeftToRight = typeof content === 'string' && LEFT_TO_RIGHT_PATTERN.test(content);
+  return isLeftToRight ? LEFT_TO_RIGHT_MARK + content : content;
 }
 
 /** `variant` is a key of TYPOGRAPHY and `color` a colour name of the theme. */
@@ -32,7 +33,7 @@ export default function Text({
       ]}
       {...textProps}
     >
-      {isRtl ? preserveCoordinateOrder(children) : children}
+      {isRtl ? preserveTextOrder(children) : children}
     </NativeText>
   );
 }
