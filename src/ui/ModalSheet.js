@@ -43,7 +43,13 @@ export default function ModalSheet({
           style={[styles.panel, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="sheetTitle" numberOfLines={2} style={styles.fill}>
+            <Text
+              role="heading"
+              variant="sheetTitle"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              style={styles.fill}
+            >
               {title}
             </Text>
             <IconButton
@@ -73,6 +79,9 @@ const useStyles = createStyles(({ colors }) => ({
     flexShrink: 1,
     borderTopStartRadius: RADIUS.sheet,
     borderTopEndRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     backgroundColor: colors.background,
   },
   header: {
