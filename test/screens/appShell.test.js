@@ -50,3 +50,18 @@ test.each([
 
   expect(await app.findByText(emptyTitle)).toBeTruthy();
 });
+
+test('signing out keeps a queue that could not be read', async () => {
+  const account = await createAccount();
+  const storage = createMemoryStorage();
+  const queueKey = `user:${account.uid}:queue:1`;
+  await storage.setItem(queueKey, 'unsynced edit');
+  jest.spyOn(storage, 'multiGet').mockRejectedValue(new Error('I/O error'));
+  const app = await launchApp({ account, storage });
+  await app.openTab('Profile');
+
+  await app.pressButton('Sign out');
+
+  await app.findByRole('button', { name: 'Sign in' });
+  expect(await storage.getItem(queueKey)).toBe('unsynced edit');
+});

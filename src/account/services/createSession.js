@@ -103,7 +103,9 @@ export function createSession({ adapters, operationQueue }) {
   /** Signs out and removes the account's data from the device. Call it inside `runExclusively`. */
   async function endSession() {
     await auth.authStateReady();
-    if (getUser()) await removeUserData(getUser().uid);
+    // An unreadable queue may hold edits of which the traveler could not be warned.
+    const { loadError } = operationQueue.store.getState();
+    if (getUser() && !loadError) await removeUserData(getUser().uid);
     await signOut(auth);
     await setUser(null);
   }
