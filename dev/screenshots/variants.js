@@ -46,6 +46,8 @@ export async function applyVariant(
   },
 ) {
   await page.emulateMedia({ colorScheme });
+  // Chromium drops the scheme's change event when a render reads the scheme before the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize(viewport);
   await page.evaluate(setLanguage, { languageTag, isRtl });
   await page.waitForTimeout(SETTLE_DURATION_MS);

@@ -62,6 +62,8 @@ export default function FavouriteList({ favourites }) {
   return (
     <FlatList
       data={sortedFavourites}
+      // Every mounted row renders again on a position fix, also while another tab is shown.
+      windowSize={5}
       keyExtractor={({ place }) => place.id}
       renderItem={({ item: { place, isPlaceRemoved } }) => (
         <FavouriteRow
