@@ -22,17 +22,23 @@ test.each([
 });
 
 test('the cells of a circle hold every point in it', () => {
-  const degrees = (limit) =>
+  const createDegreesArbitrary = (limit) =>
     fc.integer({ min: -limit * 1000, max: limit * 1000 }).map((value) => value / 1000);
-  const lons = fc.oneof(degrees(180), fc.constantFrom(-180, 0, 179.99));
+  const lons = fc.oneof(createDegreesArbitrary(180), fc.constantFrom(-180, 0, 179.99));
 
   fc.assert(
-    fc.property(degrees(80), lons, degrees(0.1), degrees(0.1), (lat, lon, latDelta, lonDelta) => {
-      const center = { lat, lon };
-      const point = { lat: lat + latDelta, lon: lon + lonDelta };
-      const bounds = getCircleBounds(center, getDistanceMeters(center, point) + 0.01);
+    fc.property(
+      createDegreesArbitrary(80),
+      lons,
+      createDegreesArbitrary(0.1),
+      createDegreesArbitrary(0.1),
+      (lat, lon, latDelta, lonDelta) => {
+        const center = { lat, lon };
+        const point = { lat: lat + latDelta, lon: lon + lonDelta };
+        const bounds = getCircleBounds(center, getDistanceMeters(center, point) + 0.01);
 
-      expect(listCellsInBounds(bounds, center)).toContain(getCellGeohash(point));
-    }),
+        expect(listCellsInBounds(bounds, center)).toContain(getCellGeohash(point));
+      },
+    ),
   );
 });

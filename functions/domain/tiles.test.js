@@ -50,11 +50,11 @@ test('a suggested place keeps its own id', () => {
 });
 
 test('any mix of coordinates, times and time zones survives encoding', () => {
-  const coordinate = (limit) =>
+  const createCoordinateArbitrary = (limit) =>
     fc.integer({ min: -limit * 1e7, max: limit * 1e7 }).map((value) => value / 1e7);
   const overrides = fc.record({
-    lat: coordinate(90),
-    lon: coordinate(180),
+    lat: createCoordinateArbitrary(90),
+    lon: createCoordinateArbitrary(180),
     updatedAt: fc.integer({ min: 0, max: 4e12 }),
     name: fc.option(fc.string({ minLength: 1, unit: 'grapheme' })),
     timeZone: fc.constantFrom('Europe/Berlin', 'Europe/Zurich', null),

@@ -101,6 +101,22 @@ const FORM_SCENES = [
   },
   { name: 'correction', prepare: (preview) => startCorrection(preview, 'Market Hall toilets') },
   {
+    name: 'correction-stored-hours',
+    prepare: (preview) => startCorrection(preview, 'Camping Mühlbachwiese'),
+  },
+  {
+    name: 'suggest-guest',
+    account: null,
+    device: IN_PARK,
+    async prepare(preview) {
+      await preview.waitForText(/ in view$/);
+      await preview.page.mouse.click(60, 300, { button: 'right' });
+      await preview.waitForText('Forgot your password?');
+      await preview.press('Back');
+      await preview.waitForText('Sign in to continue.');
+    },
+  },
+  {
     name: 'correction-facility',
     prepare: (preview) => startCorrection(preview, 'City Library', 'Toilet in City Library'),
   },
@@ -114,11 +130,11 @@ const FORM_SCENES = [
 ];
 
 function createListScene(name, { account, network, expectedText }) {
-  async function prepare(preview) {
+  async function openList(preview) {
     await openFromProfile(preview, 'My suggestions', network);
     if (expectedText) await preview.waitForText(expectedText);
   }
-  return { name, account, prepare };
+  return { name, account, prepare: openList };
 }
 
 const LIST_SCENES = [

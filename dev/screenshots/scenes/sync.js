@@ -22,6 +22,7 @@ async function openSharedTrip(preview) {
   return {
     writeStop: (index, operation) =>
       writeTripOperations(owner, tripId, [{ entityId: stopIds[index], ...operation }]),
+    deleteTrip: () => writeTripOperations(owner, tripId, [{ entityId: tripId, op: 'delete' }]),
     setRole: (role) => setTripRole(tripId, editor, role),
   };
 }
@@ -93,5 +94,15 @@ export const SCENES = [
     editOffline: editStop,
     changeServer: (trip) => trip.setRole(null),
     controlName: 'Review',
+  }),
+  createConflictScene('sync-conflict-trip-deleted', {
+    editOffline: editStop,
+    changeServer: (trip) => trip.deleteTrip(),
+    controlName: 'Review',
+  }),
+  createConflictScene('sync-conflict-banner', {
+    editOffline: editStop,
+    changeServer: (trip) => trip.deleteTrip(),
+    controlName: 'Show all trips',
   }),
 ];

@@ -167,6 +167,15 @@ const FORM_SCENES = {
     await openMenuAction(preview, 'Edit trip');
     await preview.press('Start date');
   },
+  'trip-form-date-error': async (preview) => {
+    await openMenuAction(preview, 'Edit trip');
+    await preview.press('End date');
+    await preview.press('Previous month');
+    await preview.press(/^\w+,? 10 /);
+    await preview.press('Done');
+    await preview.press('Save');
+    await preview.waitForText(/^The end date must/);
+  },
   'trip-form-currency': async (preview) => {
     await openMenuAction(preview, 'Edit trip');
     await preview.press('Currency');
