@@ -134,3 +134,56 @@ describe('a sender', () => {
     expect(sendOperation).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('a refused write', () => {
+  const REFUSED_DRAFT = { ...createDraft('a'), body: { displayName: 'refused' } };
+
+  /** Queues `REFUSED_DRAFT` and `laterDrafts`, and sends them to a server that refuses the first. */
+  async function sendAfterRefusal(laterDrafts = []) {
+    const services = await launchServices();
+    const sendOperation = jest.fn(async ({ body }) => {
+      if (body.displayName !== 'refused') return;
+      throw Object.assign(new Error('rules refused the write'), { code: 'permission-denied' });
+    });
+    await services.operationQueue.enqueue([REFUSED_DRAFT, ...laterDrafts]);
+    services.startOperationSender('favourite', sendOperation);
+    await jest.advanceTimersByTimeAsync(0);
+    return { ...services, sendOperation };
+  }
+
+  test.each([
+    ['another document', { ...createDraft('b'), body: { displayName: 'Valid' } }],
+    ['another field', { ...createDraft('a'), body: { theme: 'dark' } }],
+  ])('stays queued and does not block a write to %s', async (_description, laterDraft) => {
+    const { operationQueue } = await sendAfterRefusal([laterDraft]);
+
+    expect(operationQueue.store.getState().operations).toMatchObject([REFUSED_DRAFT]);
+  });
+
+  test.each([
+    ['writes the same field', { ...createDraft('a'), body: { displayName: 'Valid' } }],
+    ['deletes the document', { ...createDraft('a'), op: 'delete' }],
+  ])('leaves the queue when a later operation %s', async (_description, laterDraft) => {
+    const { getQueuedIds } = await sendAfterRefusal([laterDraft]);
+
+    expect(getQueuedIds()).toEqual([]);
+  });
+
+  test('starts no retry timer', async () => {
+    const { sendOperation } = await sendAfterRefusal();
+
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    expect(sendOperation).toHaveBeenCalledTimes(1);
+  });
+
+  test('is sent again when the app returns to the foreground', async () => {
+    const { appState, sendOperation, getQueuedIds } = await sendAfterRefusal();
+    sendOperation.mockResolvedValue();
+
+    appState.emit(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getQueuedIds()).toEqual([]);
+  });
+});
