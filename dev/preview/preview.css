@@ -5,6 +5,11 @@ textarea {
   font-family: Inter, system-ui, sans-serif !important;
 }
 
+/* A phone mirrors the alignment of text in a right-to-left layout. */
+[dir='rtl'] [dir='auto'][style*='text-align: left'] {
+  text-align: right !important;
+}
+
 input:focus,
 textarea:focus {
   outline: none;

@@ -1,15 +1,12 @@
 import { Text as NativeText } from 'react-native';
+import { isOppositeDirection, preserveCoordinateOrder } from './textDirection.js';
 import { useTheme } from './theme/theme.js';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from './theme/tokens.js';
 
-// Coordinates, or a scoped package name.
-const LEFT_TO_RIGHT_PATTERN = /^(-?[\d.]+, -?[\d.]+|@[\w/-]+)$/;
-const LEFT_TO_RIGHT_MARK = '\u200e';
-
-/** A right-to-left paragraph would swap latitude and longitude and move a leading `-` or `@`. */
-function preserveTextOrder(content) {
-  const isLeftToRight = typeof content === 'string' && LEFT_TO_RIGHT_PATTERN.test(content);
-  return isLeftToRight ? LEFT_TO_RIGHT_MARK + content : content;
+function getDirectionStyle(content, isRtl) {
+  if (!isOppositeDirection(content, isRtl)) return { writingDirection: isRtl ? 'rtl' : 'ltr' };
+  // React Native mirrors `left` in a right-to-left layout, so the text stays at the start edge.
+  return { writingDirection: isRtl ? 'ltr' : 'rtl', textAlign: 'left' };
 }
 
 /** `variant` is a key of TYPOGRAPHY and `color` a colour name of the theme. */
@@ -27,13 +24,14 @@ export default function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
+        { color: colors[color] },
+        getDirectionStyle(children, isRtl),
         isCentered && { textAlign: 'center' },
         style,
       ]}
       {...textProps}
     >
-      {isRtl ? preserveTextOrder(children) : children}
+      {isRtl ? preserveCoordinateOrder(children) : children}
     </NativeText>
   );
 }
