@@ -6,18 +6,18 @@ function getFormatters(languageTag, units = 'km') {
 }
 
 test.each([
-  [2, '10 m'],
-  [337, '340 m'],
-  [996, '1 km'],
-  [8340, '8.3 km'],
-  [24_400, '24 km'],
+  [2, '10\u00a0m'],
+  [337, '340\u00a0m'],
+  [996, '1\u00a0km'],
+  [8340, '8.3\u00a0km'],
+  [24_400, '24\u00a0km'],
 ])('%d metres are written as %s', (meters, expected) => {
   expect(getFormatters('en-GB').formatDistance(meters)).toBe(expected);
 });
 
 test.each([
-  [100, '330 ft'],
-  [2414, '1.5 mi'],
+  [100, '330\u00a0ft'],
+  [2414, '1.5\u00a0mi'],
 ])('%d metres are written in imperial units as %s', (meters, expected) => {
   expect(getFormatters('en-US', 'mi').formatDistance(meters)).toBe(expected);
 });

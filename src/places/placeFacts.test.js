@@ -88,7 +88,7 @@ test('each socket has a line with its count and output', () => {
 });
 
 test.each([
-  ['km', '2.1 m'],
+  ['km', '2.1\u00a0m'],
   ['mi', '6′10″'],
 ])('a height limit in %s units is never rounded up', (units, expectedValue) => {
   expect(

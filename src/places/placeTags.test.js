@@ -41,5 +41,7 @@ test('water that is unsafe to drink carries a warning', () => {
 });
 
 test('a car park shows its height limit', () => {
-  expect(getLabels({ category: 'parking', maxHeightMeters: 1.9 })).toEqual(['Max height 1.9 m']);
+  expect(getLabels({ category: 'parking', maxHeightMeters: 1.9 })).toEqual([
+    'Max height 1.9\u00a0m',
+  ]);
 });

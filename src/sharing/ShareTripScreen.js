@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { canManageTrip } from '../../functions/domain/trip.js';
+import SignedOutState from '../account/components/SignedOutState.js';
 import { useSession } from '../account/hooks/useSession.js';
 import { useTrip } from '../trips/sync/useTrip.js';
 import EmptyState from '../ui/EmptyState.js';
@@ -18,6 +19,7 @@ export default function ShareTripScreen({ route }) {
 
   function renderContent() {
     if (status === 'loading') return <Skeleton />;
+    if (status === 'signedOut') return <SignedOutState />;
     if (status === 'unavailable') return <NeedsConnectionState />;
     if (status === 'gone') {
       return (

@@ -1,4 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
+import { signOut } from 'firebase/auth';
 import { findAuthUser, getAdminAuth } from '../../functions/accounts/adminAuth.js';
 import { deleteAccountData } from '../../functions/accounts/deleteAccount.js';
 import { grantModeratorRole } from '../../functions/accounts/grantModerator.js';
@@ -120,6 +121,34 @@ describe('a session that Auth ends', () => {
     const restartedApp = await restartWithDisabledAccount(app, account);
 
     expect(await listStorageKeys(restartedApp, account)).toEqual([]);
+  });
+
+  /** Ends the session while the app is open, as the SDK does when it cannot renew the token. */
+  function endAuthSession(app) {
+    return act(() => signOut(app.adapters.backend.auth));
+  }
+
+  test('under an open trip offers sign-in and then shows the trip again', async () => {
+    const account = await createAccount();
+    await seedTrip(account, { stops: [{ name: 'Harbour' }] });
+    const app = await launchOnTrip(account);
+
+    await endAuthSession(app);
+    await app.pressButton('Sign in');
+    await submitSignIn(app, account);
+
+    expect(await app.findByText('Harbour')).toBeTruthy();
+  });
+
+  test.each(['Share', 'Synced'])('is reported on the screen behind %s', async (buttonName) => {
+    const account = await createAccount();
+    await seedTrip(account);
+    const app = await launchOnTrip(account);
+    await app.pressButton(buttonName);
+
+    await endAuthSession(app);
+
+    expect(await app.findByText(/You have been signed out/)).toBeTruthy();
   });
 
   test('keeps unsynced changes for the next sign-in', async () => {

@@ -14,7 +14,9 @@ export default function GuestCard() {
   const { isRevoked } = useSession();
   return (
     <Card>
-      {isRevoked && <Banner message={t('account.revoked')} />}
+      {isRevoked && (
+        <Banner title={t('account.revoked.title')} message={t('account.revoked.message')} />
+      )}
       <AccountIntro />
       <Row isWrapping>
         <Button

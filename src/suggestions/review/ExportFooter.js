@@ -26,6 +26,10 @@ export default function ExportFooter({
     );
   }
 
+  if (osmExport === 'queued') {
+    return <Button isLoading variant="tonal" label={t('suggestions.export.status.queued')} />;
+  }
+
   const hasFailed = osmExport === 'failed';
   return (
     <>
@@ -40,7 +44,7 @@ export default function ExportFooter({
       <Button
         icon={hasFailed ? 'refresh' : 'earth'}
         label={hasFailed ? t('common.retry') : t('suggestions.export.action')}
-        isLoading={isPending || osmExport === 'queued'}
+        isLoading={isPending}
         onPress={runAction}
       />
     </>

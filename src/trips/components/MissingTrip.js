@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import SignedOutState from '../../account/components/SignedOutState.js';
 import Button from '../../ui/Button.js';
 import EmptyState from '../../ui/EmptyState.js';
 import Screen from '../../ui/Screen.js';
@@ -13,6 +14,13 @@ export default function MissingTrip({ tripId, status }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (status === 'loading') return <ItinerarySkeleton />;
+  if (status === 'signedOut') {
+    return (
+      <Screen>
+        <SignedOutState />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <ConflictBanner tripId={tripId} />

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import SignedOutState from '../../account/components/SignedOutState.js';
+import { useSession } from '../../account/hooks/useSession.js';
 import { useServices } from '../../core/ServicesContext.js';
 import { useAsyncAction } from '../../core/useAsyncAction.js';
 import { useIsConnected } from '../../core/useIsConnected.js';
@@ -48,12 +50,21 @@ function PendingSection({ operations }) {
 export default function SyncStatusScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { tripService } = useServices();
+  const { user } = useSession();
   const operations = useQueuedOperations(route.params?.tripId);
   const isConnected = useIsConnected();
   const isOffline = useIsOffline();
   const flushAction = useAsyncAction(tripService.flushTrips);
   const conflicts = listConflicts(operations);
   const hasPending = operations.some(({ conflictReason }) => !conflictReason);
+
+  if (!user) {
+    return (
+      <Screen title={t('sync.title')}>
+        <SignedOutState />
+      </Screen>
+    );
+  }
 
   const retryButton = hasPending && isConnected && isOffline && (
     <Button

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useSession } from '../../account/hooks/useSession.js';
 import { useServices } from '../../core/ServicesContext.js';
 import { useIsOffline } from './useIsOffline.js';
 
@@ -12,10 +13,11 @@ function getStatus({ tripsById, isLoaded, isComplete }, tripId, isOffline) {
 /**
  * Returns `{ trip, status, isOffline }`. `trip` is a live `TripView` (see replayOperations.js), or
  * null unless `status` is 'ready'. The other statuses are 'loading', 'unavailable' (offline and not
- * on this device) and 'gone' (deleted, or the user is no longer a member).
+ * on this device), 'gone' (deleted, or the user is no longer a member) and 'signedOut'.
  */
 export function useTrip(tripId) {
   const { tripStore, stopPlaces } = useServices();
+  const { user } = useSession();
   const isOffline = useIsOffline();
   const trip = useStore(tripStore, (state) => state.tripsById[tripId] ?? null);
   const status = useStore(tripStore, (state) => getStatus(state, tripId, isOffline));
@@ -25,5 +27,5 @@ export function useTrip(tripId) {
     if (stops && !isOffline) stopPlaces.refreshPlaces(stops);
   }, [stops, isOffline, stopPlaces]);
 
-  return { trip, status, isOffline };
+  return { trip, status: user ? status : 'signedOut', isOffline };
 }
