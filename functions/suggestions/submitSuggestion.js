@@ -6,20 +6,9 @@ import {
   assertPending,
   createPlaceMissingRefusal,
   getSuggestionCollection,
+  INITIAL_REVIEW_STATE,
   summarizePlace,
 } from './suggestionDocuments.js';
-
-const INITIAL_STATE = {
-  revision: 1,
-  status: 'pending',
-  reviewerId: null,
-  reviewerNote: null,
-  reviewedAt: null,
-  osmExport: 'none',
-  osmNoteUrl: null,
-  osmExportError: null,
-  osmLeaseExpiresAt: null,
-};
 
 export const requestSchema = submitRequestSchema;
 
@@ -71,7 +60,7 @@ export async function handleRequest(request, { uid }) {
       await assertBelowPendingLimit(transaction, uid);
       const createdAt = Date.now();
       transaction.create(reference, {
-        ...INITIAL_STATE,
+        ...INITIAL_REVIEW_STATE,
         ...content,
         place,
         userId: uid,

@@ -1,6 +1,18 @@
 import { getDatabase } from '../common/admin.js';
 import { createRefusal } from '../common/errors.js';
 
+export const INITIAL_REVIEW_STATE = {
+  revision: 1,
+  status: 'pending',
+  reviewerId: null,
+  reviewerNote: null,
+  reviewedAt: null,
+  osmExport: 'none',
+  osmNoteUrl: null,
+  osmExportError: null,
+  osmLeaseExpiresAt: null,
+};
+
 export function getSuggestionCollection() {
   return getDatabase().collection('suggestions');
 }

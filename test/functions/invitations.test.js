@@ -137,6 +137,17 @@ describe('inviteMember refuses', () => {
     expect(await readMail(email)).toHaveLength(5);
   });
 
+  test('a 51st mail from one account in a day', async () => {
+    const trip = await createLinkedTrip();
+    for (const email of Array.from({ length: 10 }, () => createAddress())) {
+      for (let index = 0; index < 5; index += 1) await inviteMember(trip, email);
+    }
+
+    const result = inviteMember(trip, createAddress());
+
+    await expect(result).rejects.toMatchObject(createRefusal('rate-limited'));
+  });
+
   test('one more person than a trip holds', async () => {
     const trip = await createLinkedTrip();
     await Promise.all(

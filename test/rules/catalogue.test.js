@@ -8,14 +8,8 @@ import {
   query,
   setDoc,
 } from 'firebase/firestore';
-import { createGuestClient, createTravelerClient } from '../support/clients.js';
-
-const PERMISSION_DENIED = { code: 'permission-denied' };
-const CLIENT_FACTORIES = [
-  ['guest', createGuestClient],
-  ['traveler', createTravelerClient],
-  ['moderator', () => createTravelerClient({ isModerator: true })],
-];
+import { createGuestClient } from '../support/clients.js';
+import { NON_OWNER_CLIENTS, PERMISSION_DENIED } from '../support/rules.js';
 
 describe.each(['places', 'placeTiles'])('%s', (collectionName) => {
   test('a guest can run a limited query', async () => {
@@ -42,7 +36,7 @@ describe.each(['places', 'placeTiles'])('%s', (collectionName) => {
     await expect(result).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
-  test.each(CLIENT_FACTORIES)('a %s cannot write', async (_role, createClient) => {
+  test.each(NON_OWNER_CLIENTS)('%s cannot write', async (_role, createClient) => {
     const reference = doc((await createClient()).firestore, collectionName, 'any');
 
     await expect(setDoc(reference, { name: 'Changed' })).rejects.toMatchObject(PERMISSION_DENIED);
@@ -53,7 +47,7 @@ describe.each(['places', 'placeTiles'])('%s', (collectionName) => {
 describe.each(['localities', 'placeOverrides', 'staleTiles', 'rateLimits'])(
   '%s',
   (collectionName) => {
-    test.each(CLIENT_FACTORIES)('a %s has no access', async (_role, createClient) => {
+    test.each(NON_OWNER_CLIENTS)('%s has no access', async (_role, createClient) => {
       const reference = doc((await createClient()).firestore, collectionName, 'any');
 
       await expect(getDoc(reference)).rejects.toMatchObject(PERMISSION_DENIED);

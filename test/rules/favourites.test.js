@@ -10,9 +10,8 @@ import {
   where,
 } from 'firebase/firestore';
 import { encodeFavourite, getFavouriteId } from '../../functions/domain/favourite.js';
-import { createGuestClient, createTravelerClient } from '../support/clients.js';
-
-const PERMISSION_DENIED = { code: 'permission-denied' };
+import { createTravelerClient } from '../support/clients.js';
+import { NON_OWNER_CLIENTS, PERMISSION_DENIED } from '../support/rules.js';
 
 function createFavourite(userId) {
   const fields = encodeFavourite(userId, { place: { id: randomUUID() }, createdAt: Date.now() });
@@ -67,11 +66,7 @@ describe('the owner', () => {
   });
 });
 
-describe.each([
-  ['a guest', createGuestClient],
-  ['another traveler', createTravelerClient],
-  ['a moderator', () => createTravelerClient({ isModerator: true })],
-])('%s', (_role, createClient) => {
+describe.each(NON_OWNER_CLIENTS)('%s', (_role, createClient) => {
   let firestore;
   let saved;
 

@@ -10,9 +10,9 @@ import {
   where,
 } from 'firebase/firestore';
 import { createGuestClient, createTravelerClient } from '../support/clients.js';
+import { PERMISSION_DENIED } from '../support/rules.js';
 import { createSuggestion, seedSuggestions } from '../support/suggestions.js';
 
-const PERMISSION_DENIED = { code: 'permission-denied' };
 const clients = {};
 let suggestionId;
 

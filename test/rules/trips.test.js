@@ -9,9 +9,8 @@ import {
   where,
 } from 'firebase/firestore';
 import { createGuestClient, createTravelerClient } from '../support/clients.js';
+import { PERMISSION_DENIED } from '../support/rules.js';
 import { seedTrip, writeTripOperations } from '../support/trips.js';
-
-const PERMISSION_DENIED = { code: 'permission-denied' };
 
 const clients = {};
 const paths = {};

@@ -8,9 +8,8 @@ import {
   setDoc,
   updateDoc,
 } from 'firebase/firestore';
-import { createAccount, createGuestClient, createTravelerClient } from '../support/clients.js';
-
-const PERMISSION_DENIED = { code: 'permission-denied' };
+import { createAccount, createTravelerClient } from '../support/clients.js';
+import { NON_OWNER_CLIENTS, PERMISSION_DENIED } from '../support/rules.js';
 
 describe('the owner of a profile', () => {
   let owner;
@@ -75,11 +74,7 @@ describe('the owner of a profile', () => {
   });
 });
 
-describe.each([
-  ['a guest', createGuestClient],
-  ['another traveler', createTravelerClient],
-  ['a moderator', () => createTravelerClient({ isModerator: true })],
-])('%s', (_role, createClient) => {
+describe.each(NON_OWNER_CLIENTS)('%s', (_role, createClient) => {
   let firestore;
   let profile;
 

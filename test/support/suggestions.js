@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getDatabase } from '../../functions/common/admin.js';
+import { INITIAL_REVIEW_STATE } from '../../functions/suggestions/suggestionDocuments.js';
 
 async function submitSuggestion(client, request) {
   const suggestionId = request.suggestionId ?? randomUUID();
@@ -53,15 +54,7 @@ export function createSuggestion(overrides) {
     payload: { category: 'toilet', lat: -30.5, lon: 21.5 },
     isRemoval: false,
     comment: '',
-    revision: 1,
-    status: 'pending',
-    reviewerId: null,
-    reviewerNote: null,
-    reviewedAt: null,
-    osmExport: 'none',
-    osmNoteUrl: null,
-    osmExportError: null,
-    osmLeaseExpiresAt: null,
+    ...INITIAL_REVIEW_STATE,
     createdAt: Date.now(),
     ...overrides,
   };
