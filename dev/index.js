@@ -1,7 +1,7 @@
 // The browser preview: the same <App> as on the phone, with stand-ins for the native adapters.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { browserLocalPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { browserLocalPersistence, signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import App from '../src/App.js';
@@ -31,8 +31,10 @@ const backend = createBackend({
 
 if (scriptedDeviceState) {
   window.simulatedDevice = device;
-  window.signIn = ({ email, password }) =>
-    signInWithEmailAndPassword(backend.auth, email, password);
+  window.signIn = async ({ email, password }) => {
+    await signInWithEmailAndPassword(backend.auth, email, password);
+  };
+  window.signOut = () => signOut(backend.auth);
 } else {
   connectBrowser(device);
 }

@@ -31,6 +31,9 @@ function createActions(page) {
       findText(text).evaluate((element) => element.scrollIntoView({ block: 'center' })),
     typeText: (label, text) =>
       page.getByLabel(label, { exact: true }).filter(onlyVisible).last().fill(text),
+    signIn: ({ email, password }) =>
+      page.evaluate((credentials) => window.signIn(credentials), { email, password }),
+    signOut: () => page.evaluate(() => window.signOut()),
     setDeviceState: (state) =>
       page.evaluate((value) => window.simulatedDevice.store.setState(value), state),
   };
@@ -69,7 +72,6 @@ export async function openPreview({ browser, previewUrl, ports, scene }) {
   }
 
   await page.goto(`${previewUrl}${scene.path ?? ''}`, { timeout: BUNDLE_TIMEOUT_MS });
-  if (scene.account)
-    await page.evaluate((account) => window.signIn(account).then(() => {}), scene.account);
+  if (scene.account) await actions.signIn(scene.account);
   return { page, ...actions, setNetwork };
 }

@@ -5,6 +5,6 @@ import { seedAccount } from '../seed/seedAccounts.js';
 export async function signInNewAccount(preview, { displayName = 'New Traveler', ...options } = {}) {
   const email = `traveler.${randomUUID().slice(0, 4)}@example.com`;
   const account = await seedAccount({ email, password: randomUUID(), displayName }, options);
-  await preview.page.evaluate((credentials) => window.signIn(credentials).then(() => {}), account);
+  await preview.signIn(account);
   return account;
 }

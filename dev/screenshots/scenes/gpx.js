@@ -28,6 +28,18 @@ function createFileScene(name, pickedFile, finishScene) {
 
 export const SCENES = [
   { name: 'gpx-intro', account: TEST_ACCOUNTS.traveler, prepare: openImport },
+  {
+    name: 'gpx-reading',
+    account: TEST_ACCOUNTS.traveler,
+    async prepare(preview) {
+      await openImport(preview);
+      await preview.page.evaluate(() => {
+        const file = { name: 'Tour.gpx', byteCount: 1, readBytes: () => new Promise(() => {}) };
+        window.simulatedDevice.adapters.files.pickFile = async () => file;
+      });
+      await preview.press('Choose a file');
+    },
+  },
   createFileScene('gpx-preview', FILE_WITH_INVALID_WAYPOINT),
   createFileScene('gpx-destination', FILE_WITH_INVALID_WAYPOINT, (preview) =>
     preview.press('Import into'),

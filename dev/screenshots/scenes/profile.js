@@ -47,7 +47,7 @@ export const SCENES = [
     account: traveler,
     device: { permission: 'granted' },
     async prepare(preview) {
-      await preview.waitForText(/\d+ m$/);
+      await preview.waitForText(/\d+\sm$/);
       await preview.openTab('Profile');
       await preview.scrollToText('Clear');
     },
@@ -58,6 +58,21 @@ export const SCENES = [
     async prepare(preview) {
       await changeUnitsOffline(preview);
       await preview.press('Sign out');
+    },
+  },
+  {
+    name: 'crash-notice',
+    async prepare(preview) {
+      await preview.openTab('Profile');
+      await preview.page.evaluate(() =>
+        Object.defineProperty(window.simulatedDevice.adapters.device, 'appVersion', {
+          get() {
+            throw new Error('simulated render error');
+          },
+        }),
+      );
+      await preview.press('About Wayside');
+      await preview.waitForText('Restart');
     },
   },
   { name: 'profile-name', account: traveler, prepare: createSteps('Change name') },

@@ -34,7 +34,7 @@ async function seedGroupTour() {
 }
 
 async function openTrips(preview, account) {
-  await preview.page.evaluate((login) => window.signIn(login).then(() => {}), account);
+  await preview.signIn(account);
   await preview.openTab('Trips');
 }
 

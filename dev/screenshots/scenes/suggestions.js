@@ -10,7 +10,7 @@ const { traveler, moderator } = TEST_ACCOUNTS;
 const NEAR_TOILET = { permission: 'granted', position: toPoint({ east: 120, north: 90 }) };
 const IN_PARK = { permission: 'granted', position: toPoint({ east: 420, north: 330 }) };
 
-async function openFromProfile(preview, rowTitle, network) {
+export async function openFromProfile(preview, rowTitle, network) {
   await preview.openTab('Profile');
   await preview.waitForText(rowTitle);
   if (network) await preview.setNetwork(network);
@@ -28,13 +28,6 @@ async function startCorrection(preview, placeName, resultTitle = placeName) {
   // The link lies below the fold of the half-open sheet.
   await preview.page.getByRole('button', { name: 'Suggest correction' }).dispatchEvent('click');
   await preview.waitForText('This place is gone');
-}
-
-async function openReview(preview, placeName, listName) {
-  await openFromProfile(preview, 'Review queue');
-  if (listName) await preview.press(listName);
-  await preview.pressText(placeName);
-  await preview.page.getByRole('heading', { name: 'Suggestion', exact: true }).waitFor();
 }
 
 /** Fills the moderator's pending limit while `action` runs. */
@@ -151,74 +144,7 @@ const LIST_SCENES = [
   }),
 ];
 
-const REVIEW_SCENES = [
-  {
-    name: 'review-queue',
-    async prepare(preview) {
-      await openFromProfile(preview, 'Review queue');
-      await preview.waitForText('Bus station WC');
-    },
-  },
-  {
-    name: 'review-queue-offline',
-    async prepare(preview) {
-      await openFromProfile(preview, 'Review queue');
-      await preview.press('Approved');
-      await preview.waitForText('Orchard tap');
-      await preview.setNetwork('offline');
-    },
-  },
-  {
-    name: 'review-add-moderator',
-    async prepare(preview) {
-      await openFromProfile(preview, 'Review queue');
-      await preview.press('Add a moderator');
-    },
-  },
-  ...[
-    ['review-correction', 'Market Hall toilets', 'Suggested'],
-    ['review-new', 'Bus station WC', 'Already on the map nearby'],
-    ['review-removal', 'Camping Seebrück', 'Approve'],
-    ['review-export-failed', 'Vineyard stopover', 'Retry', 'Export failed'],
-    ['review-export-sent', 'Orchard tap', 'View the OpenStreetMap note', 'Approved'],
-  ].map(([name, placeName, expectedText, listName]) => ({
-    name,
-    async prepare(preview) {
-      await openReview(preview, placeName, listName);
-      await preview.waitForText(expectedText);
-    },
-  })),
-  {
-    name: 'review-approve',
-    async prepare(preview) {
-      await openReview(preview, 'Market Hall toilets');
-      await preview.press('Approve');
-      await preview.press('Send to OpenStreetMap');
-    },
-  },
-  {
-    name: 'review-reject',
-    async prepare(preview) {
-      await openReview(preview, 'Bus station WC');
-      await preview.press('Reject');
-      await preview.press('Reject suggestion');
-    },
-  },
-  // Retrying empties the list of failed exports, so this scene comes last.
-  {
-    name: 'review-queue-empty',
-    async prepare(preview) {
-      await openReview(preview, 'Vineyard stopover', 'Export failed');
-      await preview.press('Retry');
-      await preview.waitForText('View the OpenStreetMap note');
-      await preview.press('Back');
-      await preview.waitForText('Nothing here');
-    },
-  },
-];
-
 export const SCENES = [
   ...FORM_SCENES.map((scene) => ({ account: traveler, ...scene })),
   ...LIST_SCENES,
-  ...REVIEW_SCENES.map((scene) => ({ account: moderator, ...scene })),
 ];

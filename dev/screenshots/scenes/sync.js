@@ -1,5 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_STOP_COUNT } from '../../../functions/domain/trip.js';
 import { createAccount } from '../../../test/support/clients.js';
-import { seedTrip, setTripRole, writeTripOperations } from '../../../test/support/trips.js';
+import {
+  createStopBody,
+  seedTrip,
+  setTripRole,
+  writeTripOperations,
+} from '../../../test/support/trips.js';
 
 const TRIP = {
   title: 'Lake weekend',
@@ -16,13 +23,22 @@ async function openSharedTrip(preview) {
   const editor = await createAccount();
   const { tripId, stopIds } = await seedTrip(owner, TRIP);
   await setTripRole(tripId, editor, 'editor');
-  await preview.page.evaluate((account) => window.signIn(account).then(() => {}), editor);
+  await preview.signIn(editor);
   await preview.openTab('Trips');
   await preview.pressText(TRIP.title);
   return {
     writeStop: (index, operation) =>
       writeTripOperations(owner, tripId, [{ entityId: stopIds[index], ...operation }]),
     deleteTrip: () => writeTripOperations(owner, tripId, [{ entityId: tripId, op: 'delete' }]),
+    addStopsToLimit: () =>
+      writeTripOperations(
+        owner,
+        tripId,
+        Array.from({ length: MAX_STOP_COUNT - stopIds.length }, (_, index) => ({
+          entityId: randomUUID(),
+          body: createStopBody({}, stopIds.length + index),
+        })),
+      ),
     setRole: (role) => setTripRole(tripId, editor, role),
   };
 }
@@ -35,6 +51,15 @@ async function editStop(preview) {
   await preview.press('Save');
   await preview.waitForText('Navigate');
   await preview.press('Back');
+}
+
+async function addStop(preview) {
+  await preview.press('Add stop');
+  await preview.press('My position');
+  await preview.typeText('Name', 'Farm shop');
+  await preview.typeText('Note', 'Cheese and eggs, cash only.');
+  await preview.press('Save');
+  await preview.waitForText('1 pending');
 }
 
 async function deleteStop(preview) {
@@ -99,6 +124,10 @@ export const SCENES = [
     editOffline: editStop,
     changeServer: (trip) => trip.deleteTrip(),
     controlName: 'Review',
+  }),
+  createConflictScene('sync-conflict-stop-limit', {
+    editOffline: addStop,
+    changeServer: (trip) => trip.addStopsToLimit(),
   }),
   createConflictScene('sync-conflict-banner', {
     editOffline: editStop,

@@ -1,5 +1,3 @@
-import { createAccount } from '../../../test/support/clients.js';
-import { seedTrip, writeTripOperations } from '../../../test/support/trips.js';
 import { SAMPLE_TOWN_CENTER } from '../../sampleTown/layout.js';
 import { TEST_ACCOUNTS } from '../../seed/accounts.js';
 
@@ -7,22 +5,6 @@ const { traveler, friend, moderator } = TEST_ACCOUNTS;
 const VAN_WEEKEND = 'Alpine van weekend';
 const LONG_PRESS_MS = 1500;
 const LOCATED_DEVICE = { permission: 'granted', position: SAMPLE_TOWN_CENTER };
-const LONG_TEXT_TRIP = {
-  title:
-    'From the Baltic coast to the Black Sea along the old trade roads, with every detour we can fit in',
-  currency: 'IDR',
-  startDate: '2031-12-30',
-  endDate: '2031-12-31',
-  stops: [
-    {
-      name: 'Donaudampfschifffahrtsgesellschaft landing stage and riverside motorhome park',
-      note: 'Ring the bell at the barrier and ask for a pitch on the river side, away from the road. The showers take coins.',
-      date: '2031-12-30',
-      estCost: 12_345_678.5,
-    },
-    { name: 'Lighthouse', date: '2032-01-04', lat: 47.9 },
-  ],
-};
 
 async function openTrip(preview, title = VAN_WEEKEND) {
   await preview.openTab('Trips');
@@ -32,7 +14,7 @@ async function openTrip(preview, title = VAN_WEEKEND) {
 
 function waitForAmenities({ page }) {
   return page
-    .getByText(/^\d+ m$/)
+    .getByText(/^\d+\sm$/)
     .filter({ visible: true })
     .first()
     .waitFor();
@@ -53,16 +35,6 @@ async function openMenuAction(preview, label, tripTitle) {
   await openTrip(preview, tripTitle);
   await preview.press('More actions');
   await preview.press(label);
-}
-
-/** Signs a new account in, for a scene that changes data, and opens its only trip. */
-async function openOwnTrip(preview, trip) {
-  const account = await createAccount();
-  const { tripId, stopIds } = await seedTrip(account, trip);
-  await preview.page.evaluate((login) => window.signIn(login).then(() => {}), account);
-  await preview.openTab('Trips');
-  await preview.pressText(trip.title);
-  return { account, tripId, stopIds };
 }
 
 /** Lifts the stop `name` and holds it over the stop `targetName`. */
@@ -230,7 +202,7 @@ export const SCENES = [
     name: 'trips-loading',
     async prepare(preview) {
       await preview.page.route(/google\.firestore|syncTrip/, () => {});
-      await preview.page.evaluate((login) => window.signIn(login).then(() => {}), traveler);
+      await preview.signIn(traveler);
       await preview.openTab('Trips');
     },
   },
@@ -239,20 +211,6 @@ export const SCENES = [
     name: 'trip-500-stops',
     account: friend,
     prepare: (preview) => openTrip(preview, 'The 500-checkpoint challenge'),
-  },
-  {
-    name: 'trip-empty',
-    prepare: (preview) => openOwnTrip(preview, { title: 'Summer on the coast' }),
-  },
-  { name: 'trip-long-text', prepare: (preview) => openOwnTrip(preview, LONG_TEXT_TRIP) },
-  {
-    name: 'stop-gone',
-    async prepare(preview) {
-      const { account, tripId, stopIds } = await openOwnTrip(preview, LONG_TEXT_TRIP);
-      await preview.pressText('Lighthouse');
-      await writeTripOperations(account, tripId, [{ entityId: stopIds[1], op: 'delete' }]);
-      await preview.waitForText('This stop was deleted');
-    },
   },
   {
     name: 'add-to-trip-empty',
@@ -265,14 +223,6 @@ export const SCENES = [
         .click();
       await preview.press('Add to trip');
       await preview.waitForText('Start a trip with this place as its first stop.');
-    },
-  },
-  {
-    name: 'trip-gone',
-    async prepare(preview) {
-      const { account, tripId } = await openOwnTrip(preview, { title: 'Summer on the coast' });
-      await writeTripOperations(account, tripId, [{ entityId: tripId, op: 'delete' }]);
-      await preview.waitForText('This trip is no longer available');
     },
   },
 ];
