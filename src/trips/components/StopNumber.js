@@ -8,7 +8,7 @@ export const STOP_NUMBER_SIZE = 28;
 
 function getFontScale(number) {
   if (number >= 1000) return 0.28;
-  return number >= 100 ? 0.38 : 0.46;
+  return number >= 100 ? 0.35 : 0.46;
 }
 
 /** The numbered disc of a stop. `hasRing` adds the white ring of a pin. */
