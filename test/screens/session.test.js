@@ -1,5 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { signOut } from 'firebase/auth';
+import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { findAuthUser, getAdminAuth } from '../../functions/accounts/adminAuth.js';
 import { deleteAccountData } from '../../functions/accounts/deleteAccount.js';
 import { grantModeratorRole } from '../../functions/accounts/grantModerator.js';
@@ -138,6 +138,20 @@ describe('a session that Auth ends', () => {
     await submitSignIn(app, account);
 
     expect(await app.findByText('Harbour')).toBeTruthy();
+  });
+
+  test('leaves a trip loading, not offline, while the next session fetches it', async () => {
+    const account = await createAccount();
+    await seedTrip(account);
+    const app = await launchOnTrip(account);
+    await endAuthSession(app);
+    const { backend } = app.adapters;
+    const callFunction = jest.spyOn(backend, 'callFunction').mockReturnValue(new Promise(() => {}));
+
+    await act(() => signInWithEmailAndPassword(backend.auth, account.email, account.password));
+
+    await waitFor(() => expect(callFunction.mock.calls.flat()).toContain('syncTrip'));
+    expect(await app.findByRole('progressbar')).toBeTruthy();
   });
 
   test.each(['Share', 'Synced'])('is reported on the screen behind %s', async (buttonName) => {

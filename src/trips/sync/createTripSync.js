@@ -40,6 +40,8 @@ export function createTripSync({ adapters, connectivityStore, operationQueue }) 
       firestore: backend.firestore,
       userId: userQueue.userId,
       onTrips: (trips) => {
+        // The SDK can report its cache before the server's first answer, although it is online.
+        if (!isListed) setState({ isUnreachable: false });
         isListed = true;
         session.setListedTrips(trips);
         flusher.requestFlush();
