@@ -32,8 +32,8 @@
  * @property {number} updatedAt
  * @property {?number} deletedAt A deleted stop keeps its fields, so that it can be restored.
  */
-import { codes as getCurrencyCodes } from 'currency-codes';
 import { z } from 'zod';
+import { ISO_CURRENCIES } from './currencies.js';
 import { costSchema } from './money.js';
 import { pointSchema } from './pointSchema.js';
 
@@ -55,7 +55,10 @@ export const TRIP_FIELD_SCHEMAS = {
   startDate: z.iso.date().nullable(),
   endDate: z.iso.date().nullable(),
   notes: z.string().trim().max(MAX_TRIP_NOTES_LENGTH, 'textTooLong'),
-  currency: z.enum(getCurrencyCodes(), 'currencyInvalid'),
+  currency: z.enum(
+    ISO_CURRENCIES.map(({ code }) => code),
+    'currencyInvalid',
+  ),
 };
 
 export const STOP_FIELD_SCHEMAS = {

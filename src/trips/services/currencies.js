@@ -1,9 +1,9 @@
-import { data as isoCurrencies } from 'currency-codes';
+import { ISO_CURRENCIES } from '../../../functions/domain/currencies.js';
 
 const FALLBACK_CURRENCY = 'EUR';
 // ISO 4217 also lists funds, metals and test codes, in which nobody pays.
 const UNIT_OF_ACCOUNT_PATTERN = /^(BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|X(?!AF|CD|CG|OF|PF)..)$/;
-const CURRENCIES = isoCurrencies.filter(({ code }) => !UNIT_OF_ACCOUNT_PATTERN.test(code));
+const CURRENCIES = ISO_CURRENCIES.filter(({ code }) => !UNIT_OF_ACCOUNT_PATTERN.test(code));
 
 const namesByKey = new Map();
 

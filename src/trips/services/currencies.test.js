@@ -6,6 +6,7 @@ function findCodes(query, options) {
 
 test.each([
   ['NZD', 'NZD'],
+  ['XCG', 'XCG'],
   [null, 'EUR'],
   ['XXX', 'EUR'],
 ])('the default currency of a device with %s is %s', (deviceCode, expectedCode) => {
