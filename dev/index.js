@@ -11,6 +11,7 @@ import { createSimulatedDevice } from './createSimulatedDevice.js';
 import SimulatedDialog from './preview/SimulatedDialog.js';
 import { connectBrowser, readIsRtl } from './preview/connectBrowser.js';
 import { leafletMap } from './preview/leafletMap.js';
+import { simulateFontScale } from './preview/simulateFontScale.js';
 import './preview/preview.css';
 
 // The screenshot command sets this before the page loads.
@@ -31,6 +32,7 @@ const backend = createBackend({
 
 if (scriptedDeviceState) {
   window.simulatedDevice = device;
+  window.simulatedText = simulateFontScale();
   window.signIn = async ({ email, password }) => {
     await signInWithEmailAndPassword(backend.auth, email, password);
   };

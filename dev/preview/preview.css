@@ -10,6 +10,15 @@ textarea {
   text-align: right !important;
 }
 
+/* On a phone, text shrinks below its longest word, and a multiline field grows with its text. */
+[dir='auto'] {
+  min-width: 0;
+}
+
+textarea {
+  field-sizing: content;
+}
+
 input:focus,
 textarea:focus {
   outline: none;

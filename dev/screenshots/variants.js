@@ -23,18 +23,6 @@ function setLanguage({ languageTag, isRtl }) {
   setIsActive(true);
 }
 
-// A browser has no font scale. Icons, markers and the tab bar keep their size, as on the phone.
-function scaleText(fontScale) {
-  const selector =
-    '[dir="auto"]:not([style*="font-family"], [role="tab"] *, .leaflet-pane *), input, textarea';
-  for (const element of document.querySelectorAll(selector)) {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const scale = parseFloat(fontSize) >= 22 ? Math.min(fontScale, 1.4) : fontScale;
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-  }
-}
-
 export async function applyVariant(
   page,
   {
@@ -52,7 +40,9 @@ export async function applyVariant(
   await page.evaluate(setLanguage, { languageTag, isRtl });
   await page.waitForTimeout(SETTLE_DURATION_MS);
   if (fontScale) {
-    await page.evaluate(scaleText, fontScale);
+    await page.evaluate((value) => window.simulatedText.setFontScale(value), fontScale);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await page.evaluate(() => window.simulatedText.scaleText());
     await page.waitForTimeout(SETTLE_DURATION_MS);
   }
   await page.waitForFunction(

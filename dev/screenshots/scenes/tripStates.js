@@ -81,7 +81,13 @@ export const SCENES = [
       await preview.waitForText('This trip is not on this phone yet');
     },
   },
-  { name: 'trip-loading', prepare: signInWithoutTrip },
+  {
+    name: 'trip-loading',
+    async prepare(preview) {
+      await signInWithoutTrip(preview);
+      await preview.page.getByRole('progressbar').filter({ visible: true }).waitFor();
+    },
+  },
   {
     name: 'trip-offline-too-large',
     async prepare(preview) {

@@ -58,6 +58,8 @@ const LIST_SCENES = {
   'trips-list': async (preview) => {
     await preview.openTab('Trips');
     await preview.waitForText(VAN_WEEKEND);
+    await preview.waitForText('River trail on foot');
+    await preview.waitForText('Lindenfurt with kids');
   },
   'trips-list-offline': async (preview) => {
     await openStop(preview, 'Oberau');
