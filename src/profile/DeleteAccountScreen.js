@@ -7,6 +7,7 @@ import { currentPasswordSchema } from '../../functions/domain/account.js';
 import PasswordField from '../account/components/PasswordField.js';
 import SubmitFooter from '../account/components/SubmitFooter.js';
 import { useSession } from '../account/hooks/useSession.js';
+import { getRefusalReason } from '../account/services/accountErrors.js';
 import { useServices } from '../core/ServicesContext.js';
 import { useAsyncAction } from '../core/useAsyncAction.js';
 import Banner from '../ui/Banner.js';
@@ -29,9 +30,22 @@ export default function DeleteAccountScreen({ navigation }) {
   const { user } = useSession();
   const [email] = useState(user?.email);
   const showSnackbar = useSnackbar();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { password: '' } });
+  const { control, handleSubmit, setError } = useForm({
+    resolver,
+    defaultValues: { password: '' },
+  });
   const { error, isPending, runAction } = useAsyncAction(async ({ password }) => {
-    await accountService.deleteAccount(password);
+    try {
+      await accountService.deleteAccount(password);
+    } catch (deletionError) {
+      if (getRefusalReason(deletionError) !== 'wrong-password') throw deletionError;
+      setError(
+        'password',
+        { type: 'server', message: t('errors.wrong-password') },
+        { shouldFocus: true },
+      );
+      return;
+    }
     showSnackbar({ message: t('errors.account-deleted') });
     // The cache shows which areas the traveler has viewed.
     await placeRepository.clearCache();

@@ -60,7 +60,7 @@ export default function AddToTripScreen({ route, navigation }) {
 
   return (
     <Screen
-      title={t('place.addToTrip')}
+      title={t('addToTrip.title')}
       isScrollable={false}
       footer={
         <>

@@ -44,7 +44,7 @@ export default function Chip({
       </Text>
       {count > 0 && (
         <View style={styles.count}>
-          <Text variant="tag" color="onPrimary">
+          <Text variant="tag" color="onPrimary" maxFontSizeMultiplier={1.2}>
             {formatNumber(count)}
           </Text>
         </View>

@@ -15,12 +15,13 @@ export default function PasswordField({ isNew, ...fieldProps }) {
   const lengthHint = t('account.validation.passwordTooShort', {
     minLength: formatNumber(MIN_PASSWORD_LENGTH),
   });
+  const invalidText = isNew ? lengthHint : t('account.validation.passwordRequired');
   return (
     <FormTextField
       name="password"
       label={t('account.password')}
       hint={isNew ? lengthHint : undefined}
-      getErrorText={() => (isNew ? lengthHint : t('account.validation.passwordRequired'))}
+      getErrorText={({ type, message }) => (type === 'server' ? message : invalidText)}
       secureTextEntry={!isVisible}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"

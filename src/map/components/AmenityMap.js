@@ -4,6 +4,7 @@ import { useDevicePosition } from '../../places/position/useDevicePosition.js';
 import BaseMap from '../../ui/map/BaseMap.js';
 import { useCenterOnInsetChange } from '../hooks/useCenterOnInsetChange.js';
 import { useFilters } from '../hooks/useFilters.js';
+import { useLocationBanner } from '../hooks/useLocationBanner.js';
 import { useMapCamera } from '../hooks/useMapCamera.js';
 import { useMapLayout } from '../hooks/useMapLayout.js';
 import { useMapRouteParams } from '../hooks/useMapRouteParams.js';
@@ -19,6 +20,8 @@ import NearestSheet from './NearestSheet.js';
 import PlaceSheet from './PlaceSheet.js';
 
 const ZOOM_IN_STEP = 5;
+// In a lower view the location banner, which has the same action, overlaps the "Near me" button.
+const MIN_HEIGHT_FOR_BANNER_AND_BUTTON = 220;
 
 export default function AmenityMap({ navigation, route }) {
   const [filters] = useFilters();
@@ -33,7 +36,7 @@ export default function AmenityMap({ navigation, route }) {
     showPoint,
   });
   const [initialCamera] = useState(camera);
-  const [isLocationBannerShown, setIsLocationBannerShown] = useState(true);
+  const { bannerStatus, setIsDismissed } = useLocationBanner();
   const { load, placeIndex, nearest, bounds, counts, hint } = useViewPlaces(
     { camera, searchCamera },
     { size, viewSize },
@@ -47,7 +50,7 @@ export default function AmenityMap({ navigation, route }) {
   const center = { lat: camera.lat, lon: camera.lon };
 
   async function showNearMe() {
-    setIsLocationBannerShown(true);
+    setIsDismissed(false);
     const devicePosition = await requestPosition();
     if (devicePosition) moveCamera({ ...devicePosition, zoom: NEAR_ME_ZOOM });
   }
@@ -94,16 +97,17 @@ export default function AmenityMap({ navigation, route }) {
         onOpenFilters={openFilters}
       >
         <MapNotices
-          isLocationBannerShown={isLocationBannerShown}
+          bannerStatus={bannerStatus}
           hint={hint}
           onPressHint={hintActions[hint]}
           onNearMe={showNearMe}
-          onDismiss={() => setIsLocationBannerShown(false)}
+          onDismiss={() => setIsDismissed(true)}
         />
       </MapHeader>
       <NearestSheet
         heights={layout.listHeights}
         isHidden={hasSelection}
+        hasNearMeButton={!bannerStatus || viewSize.height >= MIN_HEIGHT_FOR_BANNER_AND_BUTTON}
         onIndexChange={layout.setListIndex}
         screenHeight={size.height}
         nearest={nearest}

@@ -79,6 +79,7 @@ export default function NearestSheet({
   nearest,
   load,
   counts,
+  hasNearMeButton,
   onSelect,
   onNearMe,
   onSuggest,
@@ -92,17 +93,18 @@ export default function NearestSheet({
   return (
     <MapSheet
       restingIndex={RESTING_LIST_INDEX}
-
       accessory={
-        <IconButton
-          isFloating
-          icon="locate"
-          color="link"
-          label={t('map.nearMe')}
-          isLoading={status === 'locating'}
-          onPress={onNearMe}
-          style={styles.nearMe}
-        />
+        hasNearMeButton && (
+          <IconButton
+            isFloating
+            icon="locate"
+            color="link"
+            label={t('map.nearMe')}
+            isLoading={status === 'locating'}
+            onPress={onNearMe}
+            style={styles.nearMe}
+          />
+        )
       }
       scrollKey={JSON.stringify(filters)}
       header={

@@ -125,7 +125,7 @@ export default function PointPicker({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isRtl }) => ({
   container: {
     overflow: 'hidden',
     borderRadius: RADIUS.card,
@@ -142,5 +142,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   hint: { flexGrow: 1, flexBasis: 120, paddingVertical: SPACING.sm },
   // West stays on the left in a right-to-left language, as it does on the map.
-  steps: { flexDirection: 'row', direction: 'ltr' },
+  steps: { flexDirection: isRtl ? 'row-reverse' : 'row' },
 }));

@@ -27,7 +27,7 @@ export default function UserCard({ user: { displayName, email, isModerator } }) 
         <Text variant="sheetTitle" numberOfLines={2}>
           {displayName}
         </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={2}>
+        <Text variant="secondary" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </Text>
         {isModerator && (

@@ -3,7 +3,7 @@ import { ActivityIndicator, TextInput, View } from 'react-native';
 import Icon from '../../../ui/Icon.js';
 import IconButton from '../../../ui/IconButton.js';
 import { createStyles, useTheme } from '../../../ui/theme/theme.js';
-import { RADIUS } from '../../../ui/theme/tokens.js';
+import { RADIUS, SPACING } from '../../../ui/theme/tokens.js';
 import { useFieldStyles } from '../../../ui/useFieldStyles.js';
 
 // Longer than any query, because a pasted map link can be.
@@ -37,7 +37,7 @@ export default function SearchInput({ value, isLoading, onChangeText }) {
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxLength={MAX_INPUT_LENGTH}
         maxFontSizeMultiplier={1.4}
-        style={fieldStyles.input}
+        style={[fieldStyles.input, value === '' && styles.emptyInput]}
       />
       {value !== '' && (
         <IconButton
@@ -62,5 +62,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
+  emptyInput: { marginEnd: SPACING.md },
   glyph: { width: 42, alignItems: 'center' },
 }));

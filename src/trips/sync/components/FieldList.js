@@ -1,15 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Text from '../../../ui/Text.js';
 import { SPACING } from '../../../ui/theme/tokens.js';
 
+const MIN_LABEL_WIDTH = 80;
+const MIN_TEXT_WIDTH = 130;
+
 /** Shows the `[{ label, text }]` of `useDescribeFields` as selectable text. */
 export default function FieldList({ entries, numberOfLines }) {
+  const { fontScale } = useWindowDimensions();
   return entries.map(({ label, text }) => (
     <View key={label} style={styles.entry}>
-      <Text variant="secondary" color="textMuted" style={styles.label}>
+      <Text variant="secondary" color="textMuted" style={{ minWidth: MIN_LABEL_WIDTH * fontScale }}>
         {label}
       </Text>
-      <Text selectable variant="secondary" numberOfLines={numberOfLines} style={styles.text}>
+      <Text
+        selectable
+        variant="secondary"
+        numberOfLines={numberOfLines}
+        style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
         {text}
       </Text>
     </View>
@@ -18,6 +27,5 @@ export default function FieldList({ entries, numberOfLines }) {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  label: { minWidth: 80 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
