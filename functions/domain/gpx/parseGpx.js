@@ -1,5 +1,5 @@
 import { createGpxError } from './createGpxError.js';
-import { readGpxElement } from './readGpxElement.js';
+import { getChildren, getChildText, readGpxElement } from './readGpxElement.js';
 
 export const MAX_GPX_MEGABYTES = 5;
 export const MAX_GPX_BYTE_COUNT = MAX_GPX_MEGABYTES * 1024 * 1024;
@@ -15,14 +15,6 @@ export function assertGpxSize(byteCount) {
   throw createGpxError('too-large', message, { max: MAX_GPX_MEGABYTES });
 }
 
-function getChildren(element, name) {
-  return element?.[name] ?? [];
-}
-
-function getChildText(element, name) {
-  return getChildren(element, name)[0]?.['#text']?.trim() ?? '';
-}
-
 function parseDegrees(text, maxDegrees) {
   const degrees = DECIMAL_PATTERN.test(text) ? Number(text) : NaN;
   return Math.abs(degrees) <= maxDegrees ? degrees : null;
@@ -31,7 +23,7 @@ function parseDegrees(text, maxDegrees) {
 /** Returns a waypoint, or `{ name, reason, value }` for one that cannot be used. */
 function parsePoint(element, defaultName) {
   const name = getChildText(element, 'name') || defaultName;
-  const [latText, lonText] = ['@_lat', '@_lon'].map((key) => element[key]?.trim() ?? '');
+  const [latText, lonText] = ['lat', 'lon'].map((key) => element.attributes[key]?.trim() ?? '');
   if (!latText || !lonText) return { name, reason: 'missing-coordinates', value: null };
   const lat = parseDegrees(latText, 90);
   if (lat === null) return { name, reason: 'invalid-latitude', value: latText };

@@ -41,6 +41,7 @@ describe('names and notes', () => {
 
   test.each([
     ['<cmt>Gate shuts at 21:00</cmt><desc>Pitch 4</desc>', 'Gate shuts at 21:00\nPitch 4'],
+    ['<desc>Open <b class="x">daily</b> 9-5<br/>Fee</desc>', 'Open daily 9-5\nFee'],
     ['<cmt>Pitch 4</cmt><desc>Pitch 4</desc>', 'Pitch 4'],
     [`<desc><![CDATA[${createTrack(4)}]]></desc>`, createTrack(4)],
   ])('%j gives its note', (elements, note) => {
@@ -82,6 +83,14 @@ describe('encodings and namespaces', () => {
       code: 'invalid-encoding',
       details: { encoding: 'UTF-8' },
     });
+  });
+
+  test('the charset of HTML in a description is ignored', () => {
+    const description = '<desc><![CDATA[<html><meta charset="ISO-8859-1">]]></desc>';
+
+    const { waypoints } = parseFragment(createWaypoint(`${description}<name>Köln</name>`));
+
+    expect(waypoints[0].name).toBe('Köln');
   });
 
   test('a namespace prefix is ignored', () => {

@@ -6,6 +6,7 @@ import { removeInnerTrackPoints } from './removeInnerTrackPoints.js';
 
 const PARSER_OPTIONS = {
   ignoreAttributes: false,
+  attributeNamePrefix: '',
   removeNSPrefix: true,
   // "007" and "true" are names, not a number and a boolean.
   parseTagValue: false,
@@ -13,13 +14,15 @@ const PARSER_OPTIONS = {
   trimValues: false,
   // Without this, numeric references such as `&#252;` stay undecoded.
   htmlEntities: true,
-  alwaysCreateTextNode: true,
-  isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
+  // Keeps text around child elements in sequence, as in `Open <b>daily</b> 9-5`.
+  preserveOrder: true,
 };
 const GPX_START_TAG = /<(?:[\w.-]+:)?gpx[\s/>]/;
 
 function decodeBytes(bytes) {
-  const encoding = getEncoding(bytes, { defaultEncoding: 'UTF-8' });
+  // Past the first tag, the sniffer would obey an HTML `<meta charset>` in a description.
+  const maxBytes = bytes.indexOf('>'.charCodeAt(0)) + 1;
+  const encoding = getEncoding(bytes, { defaultEncoding: 'UTF-8', maxBytes });
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(bytes);
   } catch {
@@ -48,10 +51,26 @@ function parseXml(xml) {
   }
 }
 
-/**
- * Returns the root element of a well-formed GPX file, or throws. Each child is an array under its
- * local name, an attribute is `@_name`, and text is `#text`.
- */
+/** Returns the child elements of `element` with the local `name`. `element` may be absent. */
+export function getChildren(element, name) {
+  return (element?.nodes ?? [])
+    .filter((node) => name in node)
+    .map((node) => ({ nodes: node[name], attributes: node[':@'] ?? {} }));
+}
+
+function getNodeText({ ':@': attributes, ...node }) {
+  const [[name, content]] = Object.entries(node);
+  if (name === '#text') return content;
+  return name === 'br' ? '\n' : content.map(getNodeText).join('');
+}
+
+/** Returns the trimmed text of the first child `name`, including that of its descendants. */
+export function getChildText(element, name) {
+  const nodes = getChildren(element, name)[0]?.nodes ?? [];
+  return nodes.map(getNodeText).join('').trim();
+}
+
+/** Returns the root `{ nodes, attributes }` of a well-formed GPX file, or throws. */
 export function readGpxElement(bytes) {
   const text = decodeBytes(bytes);
   // The validator rejects white space before the XML declaration, which some producers write.
@@ -60,7 +79,7 @@ export function readGpxElement(bytes) {
   if (!GPX_START_TAG.test(xml)) throw createGpxError('not-gpx', 'file has no gpx element');
   // The parser alone accepts a truncated file and returns some of its waypoints.
   if (XMLValidator.validate(xml) !== true) throw createMalformedError(text);
-  const gpx = parseXml(xml).gpx?.[0];
+  const [gpx] = getChildren({ nodes: parseXml(xml) }, 'gpx');
   if (!gpx) throw createGpxError('not-gpx', 'root element must be gpx');
   return gpx;
 }
