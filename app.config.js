@@ -1,12 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins.js';
+import { withAsyncStorageSize, withoutDeviceTransfer } from './app.plugins.cjs';
 import { LOCALES } from './functions/domain/locales.js';
 import { readConfig } from './src/adapters/readConfig.js';
 import { DARK_COLORS, LIGHT_COLORS } from './src/ui/theme/tokens.js';
 
 const APP_ID = 'app.wayside.mobile';
-// Android's default of 6 MB would let the place cache crowd out trips and queued edits.
-const ASYNC_STORAGE_SIZE_MB = 50;
 const MAP_APP_SCHEMES = ['comgooglemaps', 'waze', 'om', 'osmandmaps'];
 const UNUSED_ANDROID_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
@@ -14,17 +12,6 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
 ];
 const MAPS_KEY_NAMES = { android: 'GOOGLE_MAPS_ANDROID_API_KEY', ios: 'GOOGLE_MAPS_IOS_API_KEY' };
-
-function withAsyncStorageSize(config) {
-  return withGradleProperties(config, (gradleConfig) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      gradleConfig.modResults,
-      'AsyncStorage_db_size_in_MB',
-      String(ASYNC_STORAGE_SIZE_MB),
-    );
-    return gradleConfig;
-  });
-}
 
 /** Stops a store build that would otherwise succeed and then fail on the phone. */
 function assertBuildEnvironment({ EAS_BUILD_PLATFORM: platform, EAS_BUILD_PROFILE: profile }) {
@@ -44,10 +31,10 @@ export default function createAppConfig({ projectRoot }) {
     return JSON.parse(readFileSync(filePath, 'utf8')).permissions.location;
   }
 
-  return withAsyncStorageSize({
+  const config = {
     name: 'Wayside',
     slug: 'wayside',
-    version: '1.0.0',
+    version: '1.0.1',
     scheme: 'wayside',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
@@ -114,5 +101,6 @@ export default function createAppConfig({ projectRoot }) {
         },
       ],
     ],
-  });
+  };
+  return withoutDeviceTransfer(withAsyncStorageSize(config));
 }

@@ -5,7 +5,7 @@ export default {
   workspaces: {
     '.': {
       entry: ['scripts/*.js', 'scripts/osm/conversionWorker.js', 'bench/*.js'],
-      project: ['*.js', '{src,scripts,bench,test}/**/*.{js,cjs}'],
+      project: ['*.{js,cjs}', '{src,scripts,bench,test}/**/*.{js,cjs}'],
       // jest.config.js passes these to babel-jest as options.
       ignoreDependencies: [
         ...IMPLIED_DEPENDENCIES,

@@ -1,11 +1,12 @@
 import * as Location from 'expo-location';
 
-const WATCH_OPTIONS = {
+const FIX_OPTIONS = {
+  // Balanced accuracy relies on network positioning, which fails where there is no signal.
   accuracy: Location.Accuracy.High,
-  distanceInterval: 10,
-  timeInterval: 3000,
+  // Declining Android's dialog returns the app to the foreground, which requests another fix.
   mayShowUserSettingsDialog: false,
 };
+const WATCH_OPTIONS = { ...FIX_OPTIONS, distanceInterval: 10, timeInterval: 3000 };
 const MAX_CACHED_POSITION_AGE_MS = 30_000;
 const MAX_CACHED_POSITION_ERROR_METERS = 100;
 
@@ -29,11 +30,7 @@ export const location = {
       maxAge: MAX_CACHED_POSITION_AGE_MS,
       requiredAccuracy: MAX_CACHED_POSITION_ERROR_METERS,
     });
-    // Balanced accuracy relies on network positioning, which fails where there is no signal.
-    return toPoint(
-      cachedPosition ??
-        (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
-    );
+    return toPoint(cachedPosition ?? (await Location.getCurrentPositionAsync(FIX_OPTIONS)));
   },
 
   async watchPosition(listener) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
@@ -28,6 +29,7 @@ export default function GoogleMapView({
   // iOS moves the camera again whenever this prop changes.
   const [initialNativeCamera] = useState(() => toNativeCamera(initialCamera));
   const [isReady, setIsReady] = useState(false);
+  const isFocused = useIsFocused();
   const [requestedMove, setRequestedMove] = useState(null);
 
   useImperativeHandle(
@@ -56,6 +58,8 @@ export default function GoogleMapView({
     if (nativeEvent.action !== 'marker-press') onPress?.(toPoint(nativeEvent.coordinate));
   }
 
+  // On Android, a map that leaves the screen before it is ready never draws a marker afterwards.
+  if (!isReady && !isFocused) return null;
   return (
     <MapView
       ref={mapRef}

@@ -17,8 +17,11 @@ function getDashLength(points) {
 
 export default function GooglePolyline({ points, color }) {
   const dashLength = getDashLength(points);
+  // After its screen is shown again, Android draws a line as it was created, so a change remounts it.
+  const shapeKey = [color, ...points.flatMap(({ lat, lon }) => [lat, lon])].join();
   return (
     <Polyline
+      key={shapeKey}
       coordinates={points.map(toCoordinate)}
       strokeColor={color}
       strokeWidth={3}
