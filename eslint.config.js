@@ -98,7 +98,11 @@ export default [
     files: ['index.js', 'src/**', 'functions/domain/**'],
     ignores: ['**/*.test.js'],
     languageOptions: {
-      globals: { requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' },
+      globals: {
+        __DEV__: 'readonly',
+        requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
+      },
     },
     rules: {
       'no-restricted-properties': ['error', ...HERMES_RESTRICTED_PROPERTIES],

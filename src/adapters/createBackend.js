@@ -1,6 +1,11 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
 const DEFAULT_CALL_TIMEOUT_MS = 30_000;
@@ -13,7 +18,9 @@ const DEFAULT_CALL_TIMEOUT_MS = 30_000;
 export function createBackend({ firebaseConfig, authPersistence, emulators, appName }) {
   const app = initializeApp(firebaseConfig, appName);
   const auth = initializeAuth(app, { persistence: authPersistence });
-  const firestore = getFirestore(app);
+  // With the default LRU cache, a repeated listener first reports `fromCache`, which means offline.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+  const firestore = initializeFirestore(app, { localCache });
   const functions = getFunctions(app);
 
   if (emulators) {

@@ -1,6 +1,6 @@
 import { createEmitter } from './createEmitter.js';
 
-/** Publishes uncaught errors and those passed to `report`. React Native's handler still runs. */
+/** Publishes uncaught errors and rejections, and errors passed to `report`. */
 export function createErrorSource() {
   const { subscribe, emit } = createEmitter();
   const defaultHandler = globalThis.ErrorUtils.getGlobalHandler();
@@ -8,5 +8,12 @@ export function createErrorSource() {
     emit(error);
     defaultHandler(error, isFatal);
   });
+  // React Native tracks unhandled rejections only in development, where it shows them.
+  if (!__DEV__) {
+    globalThis.HermesInternal.enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_id, error) => emit(error),
+    });
+  }
   return { subscribe, report: emit };
 }
