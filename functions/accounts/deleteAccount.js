@@ -14,12 +14,9 @@ function deleteFavourites(uid) {
   return drainQuery(query, (batch, reference) => batch.delete(reference));
 }
 
-async function deleteAuthUser(uid) {
-  try {
-    await getAdminAuth().deleteUser(uid);
-  } catch (error) {
-    if (error.code !== 'auth/user-not-found') throw error;
-  }
+// Each signed-in device of the account calls the function, so another run may have finished.
+function ignoreMissingUser(error) {
+  if (error.code !== 'auth/user-not-found') throw error;
 }
 
 /**
@@ -28,7 +25,7 @@ async function deleteAuthUser(uid) {
  */
 export async function deleteAccountData(uid) {
   const authUser = await findAuthUser({ uid });
-  if (authUser) await addCustomClaims(authUser, { deleting: true });
+  if (authUser) await addCustomClaims(authUser, { deleting: true }).catch(ignoreMissingUser);
   await getDatabase().doc(`users/${uid}`).delete();
 
   await deleteFavourites(uid);
@@ -36,7 +33,7 @@ export async function deleteAccountData(uid) {
   // Sign-up accepts any address, so invitations to an unverified one may be another person's.
   await removeUserSharing({ uid, email: authUser?.emailVerified ? authUser.email : null });
   await anonymizeSuggestions(uid);
-  await deleteAuthUser(uid);
+  await getAdminAuth().deleteUser(uid).catch(ignoreMissingUser);
 }
 
 export const requestSchema = z.strictObject({});

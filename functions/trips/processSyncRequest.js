@@ -6,7 +6,7 @@ import { applyOperation } from './applyOperation.js';
 
 const NEW_DEVICE = { lastSequenceNumber: 0, conflicts: [] };
 
-// `body` is validated for each operation, so that one bad value does not hold up the queue.
+// `body` is validated for each operation, so that one bad value does not block the queue.
 const operationSchema = z.strictObject({
   sequenceNumber: z.int().positive(),
   entity: z.enum(['trip', 'stop']),

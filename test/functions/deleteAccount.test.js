@@ -205,6 +205,19 @@ test.each([
   expect(await findAuthUser({ uid: traveler.uid })).toBeNull();
 });
 
+test('a run completes although another one deletes its trips meanwhile', async () => {
+  const account = await createAccount();
+  await seedTrip(account);
+  await seedTrip(account);
+  jest
+    .spyOn(getDatabase(), 'recursiveDelete')
+    .mockImplementationOnce(() => deleteAccountData(account.uid));
+
+  await deleteAccountData(account.uid);
+
+  expect(await findDocumentPaths([account.uid])).toEqual([]);
+});
+
 test('the profile cannot be recreated while a deletion is incomplete', async () => {
   const traveler = await createTravelerClient();
   jest.spyOn(getAdminAuth(), 'deleteUser').mockRejectedValueOnce(new Error('interrupted'));
