@@ -1,14 +1,7 @@
 // `placeOverrides/{placeId}` holds { fields, isRemoved, approvedAt }: the sum of the approved
 // changes to one place. `fields` is a partial place in which null removes a value.
+import { listCategories } from '../domain/listCategories.js';
 import { PLACE_DEFAULTS, UNKNOWN_FACILITY } from '../domain/place.js';
-
-// The field that says whether a place offers each of these categories.
-const OFFER_FIELDS = [
-  { category: 'toilet', field: 'hasToilet', offeredValues: [true] },
-  { category: 'water', field: 'potability', offeredValues: ['yes', 'conditional'] },
-  { category: 'shower', field: 'hasShower', offeredValues: [true] },
-  { category: 'other', field: 'hasDumpStation', offeredValues: [true] },
-];
 
 /** Returns a null for each field of `place` that `fields` makes obsolete. */
 function getObsoleteFields(place, fields) {
@@ -29,25 +22,10 @@ function applyChanges(values, changes, defaults) {
   return { ...defaults, ...Object.fromEntries(entries) };
 }
 
-function listCategories(place, fields) {
-  const ownCategory = fields.category ?? place.category;
-  const categories = new Set(
-    ownCategory === place.category
-      ? place.categories
-      : [ownCategory, ...place.categories.filter((category) => category !== place.category)],
-  );
-  for (const { category, field, offeredValues } of OFFER_FIELDS) {
-    if (offeredValues.includes(fields[field])) categories.add(category);
-    else if (field in fields && category !== ownCategory) categories.delete(category);
-  }
-  if ((fields.potability ?? place.potability) === 'no') categories.delete('water');
-  return [...categories];
-}
-
 /** A price that was approved earlier does not outlive a change of `fee`. */
 function mergeChanges(earlierChanges, changes) {
-  const { feeAmount, ...changesWithoutPrice } = { ...earlierChanges };
-  return { ...('fee' in changes ? changesWithoutPrice : earlierChanges), ...changes };
+  const isPriceObsolete = 'fee' in changes && earlierChanges?.feeAmount !== undefined;
+  return { ...earlierChanges, ...(isPriceObsolete && { feeAmount: null }), ...changes };
 }
 
 /** Returns the `fields` of an override after the later change `fields`. */

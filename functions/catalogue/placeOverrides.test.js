@@ -49,7 +49,13 @@ test("a host's toilet that becomes free loses its price", () => {
 test('a later change of the fee drops a price that was approved earlier', () => {
   const fields = mergeOverrideFields({ fee: 'yes', feeAmount: '1 EUR' }, { fee: 'no' });
 
-  expect(fields).toEqual({ fee: 'no', facilities: {} });
+  expect(fields).toEqual({ fee: 'no', feeAmount: null, facilities: {} });
+});
+
+test("OpenStreetMap's price stays removed when the fee is changed back", () => {
+  const fields = mergeOverrideFields({ fee: 'no', feeAmount: null }, { fee: 'yes' });
+
+  expect(applyFields({ fee: 'yes', feeAmount: '1 EUR' }, fields).feeAmount).toBeNull();
 });
 
 test('a renamed place loses the translations of its old name', () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CATEGORIES } from './categories.js';
+import { isListable } from './listCategories.js';
 import { PAYMENT_METHODS } from './place.js';
 import { pointSchema } from './pointSchema.js';
 import { CHOICE_VALUES, FACILITY_FIELDS } from './suggestionFields.js';
@@ -84,7 +85,9 @@ const payloadSchema = z
 const newPlaceRequestSchema = z.strictObject({
   kind: z.literal('new'),
   suggestionId: suggestionIdSchema,
-  payload: payloadSchema.required({ category: true, lat: true, lon: true }),
+  payload: payloadSchema
+    .required({ category: true, lat: true, lon: true })
+    .refine(isListable, 'potability must not be no for category water'),
   comment: commentSchema.default(''),
 });
 

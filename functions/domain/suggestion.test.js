@@ -22,6 +22,7 @@ describe('a new place', () => {
     ['a latitude out of range', { ...TOILET, lat: 200 }],
     ['a name over 100 characters', { ...TOILET, name: 'x'.repeat(101) }],
     ['hours that the editor cannot produce', { ...TOILET, openingHours: 'ask inside' }],
+    ['drinking water that is not drinkable', { ...TOILET, category: 'water', potability: 'no' }],
     ['an unlisted payment method', { ...TOILET, payment: ['barter'] }],
     ['a field that only the server sets', { ...TOILET, osmId: 'node/1' }],
   ])('is rejected with %s', (_description, payload) => {

@@ -263,6 +263,10 @@ nav a {
 }
 .note {
   white-space: pre-line;
+  text-align: left;
+}
+[dir='rtl'] .note {
+  text-align: right;
 }
 .stop .note {
   width: 100%;

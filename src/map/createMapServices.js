@@ -8,6 +8,7 @@ const cameraSchema = z.object({ lat: z.number(), lon: z.number(), zoom: z.number
 
 /** `filterStore` holds `{ filters }` and `mapViewStore` holds `{ camera }`. */
 export function createMapServices(services) {
+  const { sessionStore, placeRepository } = services;
   const { storage } = services.adapters;
   const filters = createPersistedStore({
     storage,
@@ -22,8 +23,18 @@ export function createMapServices(services) {
     initialValue: WORLD_CAMERA,
   });
 
+  // The cache and the stored view show where the traveler has been.
+  function clearViewedAreas({ endReason }) {
+    if (endReason !== 'deleted') return;
+    Promise.all([placeRepository.clearCache(), camera.removeStoredValue()]).catch(console.warn);
+  }
+
   function startMapServices() {
-    const stopFunctions = [filters.start(), camera.start()];
+    const stopFunctions = [
+      filters.start(),
+      camera.start(),
+      sessionStore.subscribe(clearViewedAreas),
+    ];
     return () => stopFunctions.forEach((stop) => stop());
   }
 

@@ -8,9 +8,9 @@ export function createOfflineServices({ adapters, connectivityStore }) {
   /** Runs `sendOperations` at each flush trigger, and returns a function that stops. */
   function startOperationSender(entity, sendOperation) {
     return operationQueue.followUser((userQueue) => {
-      const flush = () => sendOperations({ userQueue, entity, sendOperation });
+      const flushOperations = () => sendOperations({ userQueue, entity, sendOperation });
       const { appState } = adapters;
-      return startFlusher({ flush, userQueue, connectivityStore, appState }).stop;
+      return startFlusher({ flush: flushOperations, userQueue, connectivityStore, appState }).stop;
     });
   }
 

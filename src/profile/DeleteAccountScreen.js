@@ -26,7 +26,7 @@ const ICONS_BY_CONSEQUENCE = {
 
 export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();
-  const { accountService, placeRepository } = useServices();
+  const { accountService } = useServices();
   const { user } = useSession();
   const [email] = useState(user?.email);
   const showSnackbar = useSnackbar();
@@ -47,8 +47,6 @@ export default function DeleteAccountScreen({ navigation }) {
       return;
     }
     showSnackbar({ message: t('errors.account-deleted') });
-    // The cache shows which areas the traveler has viewed.
-    await placeRepository.clearCache();
   });
 
   // The session also ends when a deletion that timed out here completes in the background.

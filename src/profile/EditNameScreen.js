@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { editableProfileSchema } from '../../functions/domain/account.js';
 import DisplayNameField from '../account/components/DisplayNameField.js';
+import SessionFooter from '../account/components/SessionFooter.js';
 import { useSession } from '../account/hooks/useSession.js';
 import { useServices } from '../core/ServicesContext.js';
 import { useAsyncAction } from '../core/useAsyncAction.js';
@@ -25,21 +26,25 @@ export default function EditNameScreen({ navigation }) {
   const { error, isPending, runAction } = useAsyncAction(async (changes) => {
     if (formState.isDirty) await updateSettings(changes);
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
   const submitForm = handleSubmit(runAction);
 
   return (
     <Screen
       title={t('profile.editName')}
-      footer={<Button label={t('common.save')} isLoading={isPending} onPress={submitForm} />}
+      footer={
+        <SessionFooter>
+          <Button label={t('common.save')} isLoading={isPending} onPress={submitForm} />
+        </SessionFooter>
+      }
     >
       <ErrorBanner error={error} />
       <DisplayNameField
         control={control}
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={user ? submitForm : undefined}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { invitationSchema, MEMBER_ROLES } from '../../functions/domain/sharing.js';
 import EmailField from '../account/components/EmailField.js';
+import SessionFooter from '../account/components/SessionFooter.js';
 import { getErrorMessage } from '../core/errors.js';
 import { useIsConnected } from '../core/useIsConnected.js';
 import Button from '../ui/Button.js';
@@ -30,7 +31,7 @@ export default function InviteMemberScreen({ navigation, route }) {
     try {
       await sendInvitation(invitation);
       allowLeaving();
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       setError('email', { type: 'server', message: getErrorMessage(t, error) });
     }
@@ -41,12 +42,14 @@ export default function InviteMemberScreen({ navigation, route }) {
     <Screen
       title={t('sharing.invite.title')}
       footer={
-        <Button
-          label={t('sharing.invite.send')}
-          isDisabled={!isConnected}
-          isLoading={formState.isSubmitting}
-          onPress={submitInvitation}
-        />
+        <SessionFooter>
+          <Button
+            label={t('sharing.invite.send')}
+            isDisabled={!isConnected}
+            isLoading={formState.isSubmitting}
+            onPress={submitInvitation}
+          />
+        </SessionFooter>
       }
     >
       <NeedsConnectionBanner />

@@ -1,6 +1,7 @@
 import { doc } from 'firebase/firestore';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listCategories } from '../../functions/domain/listCategories.js';
 import { useSession } from '../account/hooks/useSession.js';
 import { useServices } from '../core/ServicesContext.js';
 import Banner from '../ui/Banner.js';
@@ -24,6 +25,10 @@ function PlaceholderScreen({ error, onRetry }) {
   );
 }
 
+function isPlaceRemoved(place, { isRemoval, payload }) {
+  return isRemoval || listCategories(place, payload).length === 0;
+}
+
 function PendingScreen({ suggestion }) {
   const { t } = useTranslation();
   const { isLoading, place, error, retryLoad } = useCurrentPlace(suggestion.placeId);
@@ -36,7 +41,7 @@ function PendingScreen({ suggestion }) {
       footer={<DecisionFooter suggestion={suggestion} canApprove={!isPlaceMissing} />}
     >
       {isPlaceMissing && <Banner message={t('errors.suggestion-place-missing')} />}
-      {suggestion.isRemoval && place && (
+      {place && isPlaceRemoved(place, suggestion) && (
         <Banner
           icon="material:map-marker-off-outline"
           message={t('suggestions.review.removalWarning')}

@@ -20,7 +20,7 @@ export default function SuggestPlaceScreen({ route }) {
   const title = place ? t('place.suggestCorrection') : t('suggestions.form.newTitle');
 
   return (
-    <AccountGate title={title}>
+    <AccountGate title={title} isForm>
       <SuggestionForm title={title} subject={subject} requestedField={field} />
     </AccountGate>
   );

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canEditStops, MAX_STOP_NAME_LENGTH } from '../../functions/domain/trip.js';
+import SignedOutState from '../account/components/SignedOutState.js';
+import { useSession } from '../account/hooks/useSession.js';
 import { useServices } from '../core/ServicesContext.js';
 import { useAsyncAction } from '../core/useAsyncAction.js';
 import { usePlaceTitle } from '../places/hooks/usePlaceTitle.js';
@@ -28,6 +30,7 @@ export default function AddToTripScreen({ route, navigation }) {
   const { place, category } = route.params;
   const { t } = useTranslation();
   const { tripService, adapters } = useServices();
+  const { user } = useSession();
   const { trips, isLoading, isOffline } = useTrips();
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
@@ -37,7 +40,7 @@ export default function AddToTripScreen({ route, navigation }) {
   const { runAction, isPending, error } = useAsyncAction(async (trip) => {
     const stopId = await tripService.addStop(trip.id, { ...stop, date: getDefaultStopDate(trip) });
     adapters.haptics.playSuccess();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showSnackbar({
       message: t('addToTrip.added', { title: trip.title }),
       onUndo: () => tripService.deleteStop(trip.id, stopId).catch(showError),
@@ -55,6 +58,14 @@ export default function AddToTripScreen({ route, navigation }) {
       >
         {hasPlace && <Tag tone="success" icon="checkmark" label={t('addToTrip.alreadyAdded')} />}
       </TripCard>
+    );
+  }
+
+  if (!user) {
+    return (
+      <Screen title={t('addToTrip.title')}>
+        <SignedOutState />
+      </Screen>
     );
   }
 

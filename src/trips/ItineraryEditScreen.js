@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,6 +9,7 @@ import {
   TRIP_DEFAULTS,
   tripFieldsSchema,
 } from '../../functions/domain/trip.js';
+import SessionFooter from '../account/components/SessionFooter.js';
 import { useServices } from '../core/ServicesContext.js';
 import { useAsyncAction } from '../core/useAsyncAction.js';
 import Banner from '../ui/Banner.js';
@@ -25,8 +27,9 @@ import { getDefaultCurrency } from './services/currencies.js';
 import { pickDirtyValues } from './services/pickDirtyValues.js';
 
 /** `onSave(values, dirtyFields)` resolves with what `onSaved` receives. It is absent for a member. */
-function TripForm({ trip, screenTitle, saveLabel, onSave, onSaved }) {
+function TripForm({ trip, isTripLoading, screenTitle, saveLabel, onSave, onSaved }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { device, haptics } = useServices().adapters;
   const getErrorText = useFieldErrorText();
   const defaultCurrency = getDefaultCurrency(device.getLocale().currencyCode);
@@ -45,7 +48,7 @@ function TripForm({ trip, screenTitle, saveLabel, onSave, onSaved }) {
     const result = await onSave(values, dirtyFields);
     haptics.playSuccess();
     allowLeaving();
-    onSaved(result);
+    if (navigation.isFocused()) onSaved(result);
   });
 
   return (
@@ -53,10 +56,14 @@ function TripForm({ trip, screenTitle, saveLabel, onSave, onSaved }) {
       title={screenTitle}
       footer={
         !isReadOnly && (
-          <>
+          <SessionFooter>
             <ErrorBanner error={error} />
-            <Button label={saveLabel} isLoading={isPending} onPress={handleSubmit(runAction)} />
-          </>
+            <Button
+              label={saveLabel}
+              isLoading={isPending || isTripLoading}
+              onPress={handleSubmit(runAction)}
+            />
+          </SessionFooter>
         )
       }
     >
@@ -121,6 +128,7 @@ export default function ItineraryEditScreen({ route, navigation }) {
   return (
     <TripForm
       trip={trip}
+      isTripLoading={status === 'loading'}
       screenTitle={t('tripForm.editTitle')}
       saveLabel={t('common.save')}
       onSave={(values, dirtyFields) =>

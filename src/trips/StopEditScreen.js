@@ -4,6 +4,7 @@ import {
   MAX_STOP_NOTE_LENGTH,
   STOP_DEFAULTS,
 } from '../../functions/domain/trip.js';
+import SessionFooter from '../account/components/SessionFooter.js';
 import Button from '../ui/Button.js';
 import ErrorBanner from '../ui/ErrorBanner.js';
 import FormTextField from '../ui/FormTextField.js';
@@ -18,7 +19,7 @@ import { useRetainedTrip } from './hooks/useRetainedTrip.js';
 import { useStopForm } from './hooks/useStopForm.js';
 import { getDefaultStopDate } from './services/timeline.js';
 
-function StopForm({ trip, stop }) {
+function StopForm({ trip, stop, isTripLoading }) {
   const { t } = useTranslation();
   const getErrorText = useFieldErrorText();
   const { control, linkedPlace, setLocation, unlinkPlace, saveStop, isSaving, saveError } =
@@ -28,10 +29,14 @@ function StopForm({ trip, stop }) {
     <Screen
       title={stop.id ? t('stopForm.editTitle') : t('stopForm.newTitle')}
       footer={
-        <>
+        <SessionFooter>
           <ErrorBanner error={saveError} />
-          <Button label={t('common.save')} isLoading={isSaving} onPress={saveStop} />
-        </>
+          <Button
+            label={t('common.save')}
+            isLoading={isSaving || isTripLoading}
+            onPress={saveStop}
+          />
+        </SessionFooter>
       }
     >
       <StopLocationFields
@@ -79,5 +84,5 @@ export default function StopEditScreen({ route }) {
     ...STOP_DEFAULTS,
     date: date ?? getDefaultStopDate(trip),
   };
-  return <StopForm trip={trip} stop={stop} />;
+  return <StopForm trip={trip} stop={stop} isTripLoading={status === 'loading'} />;
 }

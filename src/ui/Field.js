@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Text from './Text.js';
+import { useIosAnnouncement } from './useIosAnnouncement.js';
 
 /** Puts a `label` above a form control, and its `error`, `warning` or `hint` below. */
 export default function Field({ label, isOptional, error, warning, hint, style, children }) {
   const { t } = useTranslation();
   const problem = error ?? warning;
+  useIosAnnouncement(problem);
   return (
     <View style={[styles.field, style]}>
       {label && (

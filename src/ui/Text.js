@@ -22,6 +22,8 @@ export default function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, React Native's Text does not map this ARIA prop.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },

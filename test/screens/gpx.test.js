@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { parseGpx } from '../../functions/domain/gpx/parseGpx.js';
 import { createAccount } from '../support/clients.js';
 import { createGpxFile, FILE_WITH_INVALID_WAYPOINT } from '../support/sync/createGpxFile.js';
@@ -19,6 +19,17 @@ async function launchOnTripMenu(pickedFile = null) {
 async function chooseFile(app) {
   await app.pressButton('Import GPX');
   await app.pressButton('Choose a file');
+}
+
+/** Delays the next write of records, and returns the function that lets it finish. */
+function pauseNextWrite({ adapters: { storage } }) {
+  const { multiSet } = storage;
+  let resolvePause;
+  const pause = new Promise((resolve) => (resolvePause = resolve));
+  jest
+    .spyOn(storage, 'multiSet')
+    .mockImplementationOnce((entries) => pause.then(() => multiSet(entries)));
+  return () => act(async () => resolvePause());
 }
 
 test('an offline import appends to the open trip and syncs later', async () => {
@@ -71,4 +82,31 @@ test('an export hands the stops to the share sheet', async () => {
   const [{ fileName, text }] = app.getDeviceState().sharedFiles;
   expect(fileName).toBe('Lake weekend.gpx');
   expect(parseGpx(Buffer.from(text)).waypoints).toEqual([STOP]);
+});
+
+test('choosing another file keeps the destination and the typed title', async () => {
+  const { app } = await launchOnTripMenu(FILE_WITH_INVALID_WAYPOINT);
+  await chooseFile(app);
+  await app.pressButton('Import into');
+  await app.pressByRole('radio', 'New trip');
+  await app.typeText('Trip title', 'My tour');
+  await app.setDeviceState({ pickedFile: createGpxFile('<wpt lat="1" lon="2"/>', 'Other.gpx') });
+
+  await app.pressButton('Choose another file');
+
+  await app.findByText('Other.gpx');
+  expect(app.getByDisplayValue('My tour')).toBeTruthy();
+});
+
+test('leaving during an import stays on the screen below', async () => {
+  const { app } = await launchOnTripMenu(FILE_WITH_INVALID_WAYPOINT);
+  await chooseFile(app);
+  const resumeWrite = pauseNextWrite(app);
+  await app.pressButton('Import 3 stops');
+  await app.pressButton('Back');
+
+  await resumeWrite();
+
+  await app.findByText(/^3 stops imported/);
+  expect(app.getByRole('button', { name: 'More actions' })).toBeTruthy();
 });

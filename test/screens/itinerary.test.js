@@ -1,4 +1,5 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { MAX_TITLE_LENGTH } from '../../functions/domain/trip.js';
 import {
@@ -63,6 +64,19 @@ test('a screen reader can move a stop', async () => {
   await expectStoredTrip(tripId, {
     stops: [{ name: 'Stop 2', date: FRIDAY }, { name: 'Stop 1' }, {}],
   });
+});
+
+test("a screen reader hears a moved stop's new number and day", async () => {
+  const { app } = await openSeededTrip(WEEKEND);
+  const row = await findStopRow(app, 'Stop 2');
+
+  await act(async () =>
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } }),
+  );
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^1, Stop 2, Friday,? 14 May 2027$/),
+  );
 });
 
 test('a day without stops offers to add one on that date', async () => {

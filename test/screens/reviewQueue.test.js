@@ -44,6 +44,17 @@ test('a correction shows the current and the suggested value and both positions'
   expect(markers.map(({ props }) => props.coordinate.latitude)).toEqual([POINT.lat, payload.lat]);
 });
 
+test('a correction that leaves no category warns that approval removes the place', async () => {
+  const [place] = await seedPlaces([createPlace({ ...POINT, name: 'Dry tap', category: 'water' })]);
+
+  const app = await openReview(
+    await submitCorrection(author, place.id, { potability: 'no' }),
+    'Dry tap',
+  );
+
+  expect(app.getByText(/^Approving removes this place/)).toBeOnTheScreen();
+});
+
 test('a rejection needs a note, and stores it', async () => {
   const suggestionId = await submitNewPlace(author, { ...POINT, name: 'Farm WC' });
   const app = await openReview(suggestionId, 'Farm WC');

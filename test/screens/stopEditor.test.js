@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { createPlace, seedPlaces } from '../support/catalogue.js';
 import {
   addStop,
@@ -61,6 +62,20 @@ describe('the location of a stop', () => {
 
     const expectedPoint = { lat: 46.5, lon: expect.closeTo(7.254, 3) };
     await expectStoredTrip(tripId, { stops: [{}, { name: 'Lay-by', ...expectedPoint }] });
+  });
+
+  test('is not replaced by a position that arrives after it was typed', async () => {
+    const { app } = await openNewStop({});
+    const position = { lat: 46.1, lon: 7.1 };
+    let resolveFix;
+    const fix = new Promise((resolve) => (resolveFix = resolve));
+    jest.spyOn(app.adapters.location, 'getCurrentPosition').mockReturnValue(fix);
+    await app.pressButton('My position');
+    await app.typeText('Coordinates', '47, 8');
+
+    await act(async () => resolveFix(position));
+
+    expect(app.getByDisplayValue('47, 8')).toBeTruthy();
   });
 
   test("can be the device's position", async () => {

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import {
   chooseTripAction,
   expectStoredTrip,
@@ -24,6 +25,21 @@ test('a trip needs a title', async () => {
   await app.pressButton('Create trip');
 
   expect(await app.findByText('Give the trip a title.')).toBeTruthy();
+});
+
+test("a screen reader hears a field's error", async () => {
+  const { app } = await openNewTripForm();
+
+  await app.pressButton('Create trip');
+
+  expect(await app.findByText('Give the trip a title.')).toHaveProp(
+    'accessibilityLiveRegion',
+    'polite',
+  );
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Give the trip a title.',
+    { queue: true },
+  );
 });
 
 test("a new trip has the device's currency", async () => {

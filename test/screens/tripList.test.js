@@ -52,3 +52,24 @@ test('a trip created offline is listed as pending under the offline banner', asy
   expect(card.getByText('1 pending')).toBeTruthy();
   expect(app.getByText('Changes sync when you reconnect.')).toBeTruthy();
 });
+
+test('the list recovers from a failed read of the stored trips', async () => {
+  const account = await createAccount();
+  await seedTrip(account, { title: 'Van weekend' });
+  const app = await launchApp({ account });
+  await app.openTab('Trips');
+  await app.findByText('Van weekend');
+  const { storage } = app.adapters;
+  const { multiGet } = storage;
+  const failures = [new Error('database is locked')];
+  jest.spyOn(storage, 'multiGet').mockImplementation((keys) => {
+    const isFailing = failures.length > 0 && keys.some((key) => key.includes(':trips:'));
+    return isFailing ? Promise.reject(failures.pop()) : multiGet(keys);
+  });
+
+  const restartedApp = await app.restartApp();
+
+  await restartedApp.openTab('Trips');
+  expect(await restartedApp.findByText('Van weekend')).toBeTruthy();
+  expect(failures).toEqual([]);
+});

@@ -82,6 +82,19 @@ const FORM_SCENES = [
     },
   },
   {
+    name: 'suggest-not-drinkable',
+    device: IN_PARK,
+    async prepare(preview) {
+      await startNewPlace(preview, 'Drinking water');
+      await preview.page
+        .getByRole('radiogroup', { name: 'Drinking water' })
+        .getByText('No', { exact: true })
+        .click();
+      await preview.press('Send suggestion');
+      await preview.waitForText(/only if its water is drinkable/);
+    },
+  },
+  {
     name: 'suggest-limit',
     account: moderator,
     device: IN_PARK,

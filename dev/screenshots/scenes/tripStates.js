@@ -72,6 +72,16 @@ export const SCENES = [
       await preview.waitForText('This trip is no longer available');
     },
   },
+  {
+    name: 'stop-form-signed-out',
+    async prepare(preview) {
+      await openOwnTrip(preview, EMPTY_TRIP);
+      await preview.press('Add stop');
+      await preview.typeText('Name', 'Farm shop');
+      await preview.signOut();
+      await preview.waitForText('Sign in');
+    },
+  },
   { name: 'trip-signed-out', prepare: endSession },
   {
     name: 'trip-not-on-device',

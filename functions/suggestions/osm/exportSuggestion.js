@@ -6,7 +6,7 @@ import { createNoteContent, getNoteReference } from './noteContent.js';
 export const POST_LEASE_MS = 6 * 60_000;
 
 /** Writes `changes` if the stored suggestion is queued and satisfies `predicate`. */
-function updateIfQueued(suggestionReference, changes, predicate = () => true) {
+function updateQueuedSuggestion(suggestionReference, changes, predicate = () => true) {
   return suggestionReference.firestore.runTransaction(async (transaction) => {
     const suggestion = (await transaction.get(suggestionReference)).data();
     if (suggestion.osmExport !== 'queued' || !predicate(suggestion)) return false;
@@ -16,7 +16,7 @@ function updateIfQueued(suggestionReference, changes, predicate = () => true) {
 }
 
 function acquirePostLease(suggestionReference, timeMs) {
-  return updateIfQueued(
+  return updateQueuedSuggestion(
     suggestionReference,
     { osmLeaseExpiresAt: timeMs + POST_LEASE_MS },
     ({ osmLeaseExpiresAt }) => (osmLeaseExpiresAt ?? 0) <= timeMs,
@@ -66,7 +66,7 @@ export async function exportSuggestion(suggestionReference, osmApi, timeMs = Dat
   } catch (error) {
     if (!(error instanceof OsmApiError)) throw error;
     logger.warn(`export of ${suggestionReference.path} failed: ${error.message}`);
-    await updateIfQueued(suggestionReference, {
+    await updateQueuedSuggestion(suggestionReference, {
       osmExport: 'failed',
       osmExportError: error.reason,
     });

@@ -114,7 +114,7 @@ export function createAccountService({ adapters, session, settingsStore }) {
     return runExclusively(async () => {
       await confirmPassword(password);
       await requestDeletion();
-      await session.endSession();
+      await session.endSession('deleted');
     });
   }
 
@@ -126,7 +126,7 @@ export function createAccountService({ adapters, session, settingsStore }) {
         await ensureProfile();
       } catch (error) {
         if (getRefusalReason(error) !== 'account-deleted') throw error;
-        await session.endSession();
+        await session.endSession('deleted');
       }
     });
   }

@@ -18,9 +18,9 @@ function createSessionUser({ uid, email, displayName, emailVerified }) {
 }
 
 /**
- * Holds `sessionStore`: `{ status: 'loading'|'guest'|'signedIn', user, isRevoked }`. `user` is
- * `{ uid, email, displayName, isEmailVerified, isModerator }` or null. `isRevoked` is true after
- * Auth, not the traveler, ended the session.
+ * Holds `sessionStore`: `{ status: 'loading'|'guest'|'signedIn', user, endReason }`. `user` is
+ * `{ uid, email, displayName, isEmailVerified, isModerator }` or null. `endReason` is 'revoked'
+ * after Auth ended the session, 'deleted' after the account's deletion, and otherwise null.
  *
  * Firebase reloads a persisted user over the network before it reports it, which takes up to 60 s
  * when the server stalls. So the store starts from its own stored copy, and Auth then corrects it.
@@ -28,14 +28,14 @@ function createSessionUser({ uid, email, displayName, emailVerified }) {
 export function createSession({ adapters, operationQueue }) {
   const { backend, storage } = adapters;
   const { auth } = backend;
-  const sessionStore = createStore(() => ({ status: 'loading', user: null, isRevoked: false }));
+  const sessionStore = createStore(() => ({ status: 'loading', user: null, endReason: null }));
   // Auth's events wait for a running sign-in or sign-out, so no intermediate state is published.
   const runExclusively = pLimit(1);
 
   const getUser = () => sessionStore.getState().user;
 
-  async function setUser(user, { isRevoked = false } = {}) {
-    const state = { status: user ? 'signedIn' : 'guest', user, isRevoked };
+  async function setUser(user, endReason = null) {
+    const state = { status: user ? 'signedIn' : 'guest', user, endReason };
     if (isEqual(state, sessionStore.getState())) return;
     const queueSwitch = user?.uid !== getUser()?.uid && operationQueue.setUser(user?.uid ?? null);
     const cacheWrite = writeCachedValue(storage, SESSION_KEY, user);
@@ -81,7 +81,7 @@ export function createSession({ adapters, operationQueue }) {
   async function revokeSession(uid) {
     const { userQueue, operations } = operationQueue.store.getState();
     if (userQueue && operations.length === 0) await removeUserData(uid);
-    await setUser(null, { isRevoked: true });
+    await setUser(null, 'revoked');
   }
 
   async function applyAuthState() {
@@ -101,13 +101,13 @@ export function createSession({ adapters, operationQueue }) {
   }
 
   /** Signs out and removes the account's data from the device. Call it inside `runExclusively`. */
-  async function endSession() {
+  async function endSession(endReason) {
     await auth.authStateReady();
     // An unreadable queue may hold edits of which the traveler could not be warned.
     const { loadError } = operationQueue.store.getState();
     if (getUser() && !loadError) await removeUserData(getUser().uid);
     await signOut(auth);
-    await setUser(null);
+    await setUser(null, endReason);
   }
 
   async function restoreSession() {

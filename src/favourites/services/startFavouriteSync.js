@@ -14,6 +14,11 @@ import { openFavouriteCache } from './openFavouriteCache.js';
 
 const CHECK_BATCH_SIZE = 10;
 
+// `isEqual` takes quadratic time on sets.
+function hasSameMembers(firstSet, secondSet) {
+  return firstSet.size === secondSet.size && [...firstSet].every((member) => secondSet.has(member));
+}
+
 /**
  * Keeps `favouriteStore` current for the account of `userQueue`, from the device's cache, the
  * queue and the server. Returns `{ sendOperation, refreshFavourites, stop }`.
@@ -30,11 +35,15 @@ export function startFavouriteSync({ adapters, placeRepository, favouriteStore, 
     const { rows, checks, isComplete } = cache.getState();
     const favourites = listFavourites({ rows, checks, ...userQueue.store.getState() });
     const favouriteIds = new Set(favourites.map(({ place }) => place.id));
-    // The map redraws its pins when `favouriteIds` changes identity.
-    const changes = Object.entries({ favourites, favouriteIds, isComplete }).filter(
-      ([name, value]) => !isEqual(value, favouriteStore.getState()[name]),
-    );
-    if (changes.length > 0) favouriteStore.setState(Object.fromEntries(changes));
+    const previous = favouriteStore.getState();
+    // Unchanged values keep their identity: the map redraws its pins for new `favouriteIds`.
+    favouriteStore.setState({
+      favourites: isEqual(favourites, previous.favourites) ? previous.favourites : favourites,
+      favouriteIds: hasSameMembers(favouriteIds, previous.favouriteIds)
+        ? previous.favouriteIds
+        : favouriteIds,
+      isComplete,
+    });
   }
 
   const cacheLoading = openFavouriteCache(userQueue.userStorage, publishFavourites).then(

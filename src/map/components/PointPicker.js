@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useServices } from '../../core/ServicesContext.js';
-import { useDevicePosition } from '../../places/position/useDevicePosition.js';
 import CategoryDisc from '../../ui/CategoryDisc.js';
 import IconButton from '../../ui/IconButton.js';
 import Text from '../../ui/Text.js';
@@ -10,7 +9,7 @@ import BaseMap from '../../ui/map/BaseMap.js';
 import MapMarker from '../../ui/map/MapMarker.js';
 import { createStyles } from '../../ui/theme/theme.js';
 import { RADIUS, SPACING } from '../../ui/theme/tokens.js';
-import { useSnackbar } from '../../ui/useSnackbar.js';
+import { usePositionInput } from '../hooks/usePositionInput.js';
 import { getPointAtOffset } from '../viewport.js';
 
 const POINT_ZOOM = 17;
@@ -41,8 +40,7 @@ export default function PointPicker({
   const styles = useStyles();
   const { t } = useTranslation();
   const { mapViewStore } = useServices();
-  const { status, requestPosition } = useDevicePosition();
-  const showSnackbar = useSnackbar();
+  const { isLocating, fillPosition, cancelFill } = usePositionInput(movePinToDevice);
   const mapRef = useRef(null);
   const [camera, setCamera] = useState(() =>
     point
@@ -56,17 +54,11 @@ export default function PointPicker({
   }, [lat, lon]);
 
   function movePin(target) {
+    cancelFill();
     onChange({ lat: roundCoordinate(target.lat), lon: roundCoordinate(target.lon) });
   }
 
-  async function movePinToDevice() {
-    const position = await requestPosition();
-    if (!position) {
-      // The keyboard of the surrounding form would cover the snackbar.
-      Keyboard.dismiss();
-      showSnackbar({ message: t('map.location.unavailable') });
-      return;
-    }
+  function movePinToDevice(position) {
     mapRef.current?.moveCamera({ ...position, zoom: POINT_ZOOM });
     movePin(position);
   }
@@ -100,8 +92,8 @@ export default function PointPicker({
           icon="locate"
           color="link"
           label={t('map.picker.useMyLocation')}
-          isLoading={status === 'locating'}
-          onPress={movePinToDevice}
+          isLoading={isLocating}
+          onPress={fillPosition}
           style={styles.locateButton}
         />
       </View>

@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import { readStoredValue, writeCachedValue } from '../../account/services/storedValue.js';
 
 /**
- * Returns a store of `{ isLoaded, [field]: value }` whose value survives a restart, and its `start`.
- * A stored value that fails `schema` gives `initialValue`.
+ * Returns a store of `{ isLoaded, [field]: value }` whose value survives a restart, with `start` and
+ * `removeStoredValue`. A stored value that fails `schema` gives `initialValue`.
  */
 export function createPersistedStore({ storage, field, schema, initialValue }) {
   const storageKey = `map:${field}`;
@@ -18,5 +18,9 @@ export function createPersistedStore({ storage, field, schema, initialValue }) {
     });
   }
 
-  return { store, start: startPersistence };
+  return {
+    store,
+    start: startPersistence,
+    removeStoredValue: () => storage.removeItem(storageKey),
+  };
 }

@@ -101,8 +101,9 @@ export function createPlaceRepository({
       .map(({ entry, distanceMeters }) => ({ place: getEntryPlace(entry), distanceMeters }));
   }
 
-  /** Resolves to the place if a cell on the device has it at `point`, and to null otherwise. */
+  /** Resolves to the place if a valid cell on the device has it at `point`, and otherwise to null. */
   async function findStoredPlace(placeId, point) {
+    if ((await findStoredCell(getCellGeohash(point)))?.isInvalidated) return null;
     const options = { radiusMeters: SAME_POINT_RADIUS_METERS, maxCount: Infinity };
     const results = await findPlacesNear(point, options);
     return results.find(({ place }) => place.id === placeId)?.place ?? null;

@@ -155,6 +155,15 @@ describe('lookup', () => {
     ]);
   });
 
+  test('finds no stored place in a cell that has changed on the server', async () => {
+    const { repository } = createTestRepository(PLACES);
+    await repository.loadAround([ORIGIN]);
+
+    await repository.invalidateCell(ORIGIN);
+
+    expect(await repository.findStoredPlace(PLACES[0].id, ORIGIN)).toBeNull();
+  });
+
   test('finds a stored place by id', async () => {
     const { repository } = createTestRepository(PLACES);
     await repository.loadAround([ORIGIN]);

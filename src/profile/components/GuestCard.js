@@ -11,10 +11,10 @@ import Row from '../../ui/Row.js';
 export default function GuestCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isRevoked } = useSession();
+  const { endReason } = useSession();
   return (
     <Card>
-      {isRevoked && (
+      {endReason === 'revoked' && (
         <Banner title={t('account.revoked.title')} message={t('account.revoked.message')} />
       )}
       <AccountIntro />

@@ -16,15 +16,16 @@ export function startDiagnostics({ adapters, settingsStore, platform }) {
   const unsentReports = new Set();
 
   const isEnabled = () => settingsStore.getState().diagnosticsOptIn;
-  const storeUnsent = () => writeCachedValue(storage, UNSENT_REPORTS_KEY, [...unsentReports]);
+  const storeUnsentReports = () =>
+    writeCachedValue(storage, UNSENT_REPORTS_KEY, [...unsentReports]);
 
   async function sendReport(report) {
     unsentReports.add(report);
-    await storeUnsent();
+    await storeUnsentReports();
     try {
       await backend.callFunction('reportError', report);
       unsentReports.delete(report);
-      await storeUnsent();
+      await storeUnsentReports();
     } catch (error) {
       console.warn('reportError failed', error.code);
     }
@@ -40,21 +41,21 @@ export function startDiagnostics({ adapters, settingsStore, platform }) {
   async function sendStoredReports() {
     const storedReports = await readStoredValue(storage, UNSENT_REPORTS_KEY);
     if (!storedReports) return;
-    await storeUnsent();
+    await storeUnsentReports();
     storedReports.forEach(recordReport);
   }
 
   // Until the settings load, the traveler's choice is unknown and nothing is recorded.
   let unsubscribeErrors = null;
-  function subscribeWhenLoaded() {
+  function subscribeToErrors() {
     if (unsubscribeErrors || !settingsStore.getState().isLoaded) return;
     const build = { appVersion: device.appVersion, platform };
     unsubscribeErrors = errors.subscribe((error) => recordReport(createErrorReport(error, build)));
     sendStoredReports();
   }
 
-  const unsubscribeSettings = settingsStore.subscribe(subscribeWhenLoaded);
-  subscribeWhenLoaded();
+  const unsubscribeSettings = settingsStore.subscribe(subscribeToErrors);
+  subscribeToErrors();
   return () => {
     unsubscribeSettings();
     unsubscribeErrors?.();

@@ -24,7 +24,7 @@ export default function MemberSharing({ trip, userId }) {
     if (!isConfirmed) return;
     await tripService.flushTrip(trip.id);
     await sharingService.leaveTrip(trip.id);
-    navigation.popTo('Tabs', { screen: 'Trips' });
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Trips' });
   }
 
   return (

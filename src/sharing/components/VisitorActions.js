@@ -24,7 +24,7 @@ export default function VisitorActions({ token, sharedTrip, onChange }) {
 
   async function openTrip() {
     await tripService.flushTrip(tripId);
-    navigation.replace('Trip', { tripId });
+    if (navigation.isFocused()) navigation.replace('Trip', { tripId });
   }
 
   async function acceptInvitation() {
@@ -38,7 +38,8 @@ export default function VisitorActions({ token, sharedTrip, onChange }) {
 
   async function saveCopy() {
     try {
-      navigation.replace('Trip', { tripId: await tripService.createTrip(trip, trip.stops) });
+      const copyId = await tripService.createTrip(trip, trip.stops);
+      if (navigation.isFocused()) navigation.replace('Trip', { tripId: copyId });
       showSnackbar({ message: t('sharing.visitor.copySaved') });
     } catch (error) {
       showError(error);

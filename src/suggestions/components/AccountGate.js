@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequireAccount } from '../../account/hooks/useRequireAccount.js';
 import { useSession } from '../../account/hooks/useSession.js';
@@ -6,8 +6,11 @@ import Button from '../../ui/Button.js';
 import EmptyState from '../../ui/EmptyState.js';
 import Screen from '../../ui/Screen.js';
 
-/** Renders `children` for a signed-in traveler. A guest is sent to sign-in and then returns here. */
-export default function AccountGate({ title, children }) {
+/**
+ * Renders `children` for a signed-in traveler. A guest is sent to sign-in and then returns here.
+ * With `isForm`, `children` stay mounted when the session ends, so that no input is lost.
+ */
+export default function AccountGate({ title, isForm, children }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const requireAccount = useRequireAccount();
@@ -15,7 +18,10 @@ export default function AccountGate({ title, children }) {
     requireAccount(() => {});
   }, [requireAccount]);
 
-  if (user) return children;
+  const [wasSignedIn, setWasSignedIn] = useState(false);
+  if (user && !wasSignedIn) setWasSignedIn(true);
+
+  if (user || (isForm && wasSignedIn)) return children;
   return (
     <Screen title={title}>
       <EmptyState

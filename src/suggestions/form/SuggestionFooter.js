@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_PENDING_COUNT } from '../../../functions/domain/suggestion.js';
+import SessionFooter from '../../account/components/SessionFooter.js';
 import { useIsConnected } from '../../core/useIsConnected.js';
 import Banner from '../../ui/Banner.js';
 import Button from '../../ui/Button.js';
 import ErrorBanner from '../../ui/ErrorBanner.js';
 
-/** Inputs may be scrolled out of view, so the reason that nothing was sent stands by the button. */
+/** Inputs may be scrolled out of view, so the error is rendered next to the button. */
 function SubmitNotice({ fieldErrors, error }) {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
@@ -42,9 +43,9 @@ function SubmitNotice({ fieldErrors, error }) {
 export default function SuggestionFooter({ fieldErrors, error, isPending, onSubmit }) {
   const { t } = useTranslation();
   return (
-    <>
+    <SessionFooter>
       <SubmitNotice fieldErrors={fieldErrors} error={error} />
       <Button label={t('suggestions.form.submit')} isLoading={isPending} onPress={onSubmit} />
-    </>
+    </SessionFooter>
   );
 }

@@ -90,8 +90,8 @@ export default function SuggestionForm({ title, subject, requestedField }) {
         footer={
           <Button
             variant="tonal"
-            label={t('suggestions.duplicates.submitAnyway')}
-            onPress={form.submitAnyway}
+            label={t('suggestions.duplicates.submitAsNewPlace')}
+            onPress={form.submitAsNewPlace}
           />
         }
       >

@@ -1,7 +1,7 @@
 // Converts between a place, the values of the suggestion form and the request that it sends.
 import isEqual from 'lodash.isequal';
 import { z } from 'zod';
-import { getFacility } from '../../../functions/domain/place.js';
+import { isListable } from '../../../functions/domain/listCategories.js';
 import {
   commentSchema,
   facilitySchema,
@@ -36,11 +36,16 @@ function createInputs(source, fields) {
   return Object.fromEntries(fields.map((field) => [field, getInput(field)]));
 }
 
+/** Returns the values that edits are compared with. A new category resets a toilet's `hasToilet`. */
+function getBaseline(place) {
+  return place?.category === 'toilet' ? { ...place, hasToilet: null } : (place ?? {});
+}
+
 export function createFormValues(subject) {
   const { place, category = null, point = null } = subject;
-  const facility = place && getFacility(place, getFacilityCategory(subject));
+  const facility = place?.facilities[getFacilityCategory(subject)];
   return {
-    ...createInputs(place ?? {}, DETAIL_FIELDS),
+    ...createInputs(getBaseline(place), DETAIL_FIELDS),
     category: place ? place.category : category,
     point: place ? { lat: place.lat, lon: place.lon } : point,
     openingHours: createHoursInput(place?.openingHours),
@@ -64,7 +69,7 @@ export function isFacilityVisible(subject, { category, hasToilet }) {
 
 /** Returns the `values` of those `fields` that differ from `initialValues`. */
 function pickChanges(fields, values, initialValues) {
-  // The amount is hidden unless there is a fee, and goes when the fee does.
+  // The amount is hidden unless there is a fee, and is cleared with the fee.
   const hiddenAmount = values.fee === initialValues.fee ? initialValues.feeAmount : '';
   const effectiveValues = values.fee === 'yes' ? values : { ...values, feeAmount: hiddenAmount };
   const changedFields = fields.filter(
@@ -107,7 +112,7 @@ function createRequest(subject, { point, facility = {}, isRemoval = false, comme
   const { place } = subject;
   // An edited input can still yield the stored value, as a name with a trailing space does.
   const isChange = ([field, value]) =>
-    value !== undefined && !isEqual(value, getFieldValue(place ?? {}, field));
+    value !== undefined && !isEqual(value, getFieldValue(getBaseline(place), field));
   const payload = { ...Object.fromEntries(Object.entries(fields).filter(isChange)), ...point };
   if (Object.keys(facility).length > 0) {
     payload.facilities = { [getFacilityCategory(subject)]: facility };
@@ -125,5 +130,9 @@ export function createFormSchema(subject) {
     .refine(({ payload, isRemoval }) => isRemoval || Object.keys(payload).length > 0, {
       path: ['changes'],
       message: 'suggestions.validation.nothingChanged',
+    })
+    .refine(({ kind, payload }) => kind !== 'new' || isListable(payload), {
+      path: ['changes'],
+      message: 'suggestions.validation.notDrinkable',
     });
 }

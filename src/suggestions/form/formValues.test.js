@@ -31,6 +31,12 @@ describe('a new place', () => {
     expect(data.payload).toStrictEqual({ category: 'atm', ...POINT });
   });
 
+  test('is refused as drinking water that is not drinkable', () => {
+    const { error } = parseEdits(NEW_TOILET, { category: 'water', potability: 'no' });
+
+    expect(error.issues).toMatchObject([{ message: 'suggestions.validation.notDrinkable' }]);
+  });
+
   test('needs a position', () => {
     const { error } = parseEdits({ ...NEW_TOILET, point: null }, {});
 
@@ -113,6 +119,23 @@ describe('a correction', () => {
     expect(parseEdits(subject, { facility }).data.payload).toStrictEqual({
       facilities: { shower: { fee: 'no' } },
     });
+  });
+
+  test('does not assume that a toilet with a new category still has a toilet', () => {
+    const place = createPlace({ category: 'toilet', hasToilet: true, fee: 'no' });
+
+    expect(createFormValues({ place })).toMatchObject({
+      hasToilet: null,
+      facility: { fee: 'unknown' },
+    });
+  });
+
+  test('sends the toilet of a café that was listed as a toilet', () => {
+    const edits = { category: 'cafe', hasToilet: true };
+
+    const { data } = parseCorrection({ category: 'toilet', hasToilet: true }, edits);
+
+    expect(data.payload).toStrictEqual(edits);
   });
 
   test('ignores other edits when the place is reported gone', () => {

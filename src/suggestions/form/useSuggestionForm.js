@@ -18,7 +18,8 @@ function hasUnsavedInput({ place }, values, initialValues) {
 
 /**
  * Holds the state of the suggestion form. `submitForm()` validates and sends it, but stops with
- * `duplicates` set when a new place has neighbours of its category; `submitAnyway()` then sends it.
+ * `duplicates` set when a new place has neighbours of its category;
+ * `submitAsNewPlace()` then sends it.
  */
 export function useSuggestionForm(subject) {
   const { t } = useTranslation();
@@ -57,13 +58,14 @@ export function useSuggestionForm(subject) {
     if (navigation.isFocused()) navigation.popTo('MySuggestions');
   });
 
-  const submitIgnoring = (placeIds) => handleSubmit((request) => runAction(request, placeIds))();
+  const submitIgnoringPlaces = (placeIds) =>
+    handleSubmit((request) => runAction(request, placeIds))();
 
-  function submitAnyway() {
+  function submitAsNewPlace() {
     const placeIds = duplicates.map(({ place }) => place.id);
     setDismissedPlaceIds(placeIds);
     setDuplicates([]);
-    return submitIgnoring(placeIds);
+    return submitIgnoringPlaces(placeIds);
   }
 
   return {
@@ -73,8 +75,8 @@ export function useSuggestionForm(subject) {
     isPending,
     error,
     duplicates,
-    submitForm: () => submitIgnoring(dismissedPlaceIds),
-    submitAnyway,
+    submitForm: () => submitIgnoringPlaces(dismissedPlaceIds),
+    submitAsNewPlace,
     closeDuplicates: () => setDuplicates([]),
   };
 }

@@ -6,6 +6,7 @@ import Text from '../../ui/Text.js';
 import Touchable from '../../ui/Touchable.js';
 import { createStyles } from '../../ui/theme/theme.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens.js';
+import { useIosAnnouncement } from '../../ui/useIosAnnouncement.js';
 import { useOfflinePlaces } from '../hooks/useOfflinePlaces.js';
 
 /** "Save for offline", with its progress and outcome. Pressing it on a saved trip renews it. */
@@ -17,6 +18,9 @@ export default function OfflinePlacesRow({ stops }) {
   const isSaving = progress !== null;
   const isSaved = !isSaving && expiresAt !== null;
   const color = isSaved ? 'success' : 'link';
+
+  const failureText = failure && t(`offlinePlaces.failures.${failure}`);
+  useIosAnnouncement(failureText);
 
   function getLabel() {
     if (isSaving) return t('offlinePlaces.saving', { percent: formatNumber(progress * 100) });
@@ -51,7 +55,7 @@ export default function OfflinePlacesRow({ stops }) {
           isCentered
           style={styles.failure}
         >
-          {t(`offlinePlaces.failures.${failure}`)}
+          {failureText}
         </Text>
       )}
       {isSaving && <View style={[styles.progress, { width: `${progress * 100}%` }]} />}

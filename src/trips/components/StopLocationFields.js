@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { parseCoordinates } from '../../../functions/domain/coordinates.js';
+import { usePositionInput } from '../../map/hooks/usePositionInput.js';
 import PlaceSearch from '../../map/search/components/PlaceSearch.js';
-import { useDevicePosition } from '../../places/position/useDevicePosition.js';
 import CategoryDisc from '../../ui/CategoryDisc.js';
 import IconButton from '../../ui/IconButton.js';
 import ModalSheet from '../../ui/ModalSheet.js';
@@ -12,7 +12,6 @@ import Row from '../../ui/Row.js';
 import TextField from '../../ui/TextField.js';
 import MapMarker from '../../ui/map/MapMarker.js';
 import { RADIUS } from '../../ui/theme/tokens.js';
-import { useSnackbar } from '../../ui/useSnackbar.js';
 import { useFieldErrorText } from '../hooks/useFieldErrorText.js';
 import PinSheet from './PinSheet.js';
 import PlaceSummary from './PlaceSummary.js';
@@ -52,8 +51,9 @@ export default function StopLocationFields({
 }) {
   const { t } = useTranslation();
   const getErrorText = useFieldErrorText();
-  const showSnackbar = useSnackbar();
-  const { status, requestPosition } = useDevicePosition();
+  const { isLocating, fillPosition, cancelFill } = usePositionInput((position) =>
+    onPickLocation({ point: position }),
+  );
   const { field, fieldState } = useController({ control, name: 'point' });
   const [sheetName, setSheetName] = useState(null);
   const point = parseCoordinates(field.value);
@@ -65,6 +65,7 @@ export default function StopLocationFields({
   }
 
   function pickLocation(location) {
+    cancelFill();
     closeSheet();
     onPickLocation(location);
   }
@@ -73,13 +74,8 @@ export default function StopLocationFields({
     pickLocation({ point: { lat, lon }, name: type === 'coordinates' ? null : title, place });
   }
 
-  async function pickDevicePosition() {
-    const position = await requestPosition();
-    if (position) onPickLocation({ point: position });
-    else showSnackbar({ message: t('map.location.unavailable') });
-  }
-
   function changeCoordinates(text) {
+    cancelFill();
     field.onChange(text);
     onUnlinkPlace();
   }
@@ -100,8 +96,8 @@ export default function StopLocationFields({
         <SourceTile
           icon="locate"
           label={t('stopForm.myPosition')}
-          isLoading={status === 'locating'}
-          onPress={pickDevicePosition}
+          isLoading={isLocating}
+          onPress={fillPosition}
         />
       </Row>
       {linkedPlace && (

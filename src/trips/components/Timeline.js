@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { isStopDateOutOfRange } from '../../../functions/domain/itinerary.js';
 import { useServices } from '../../core/ServicesContext.js';
+import { useFormatters } from '../../i18n/useFormatters.js';
 import { useNearestAmenities } from '../hooks/useNearestAmenities.js';
 import { useStableCallback } from '../hooks/useStableCallback.js';
 import { useVisibleStops } from '../hooks/useVisibleStops.js';
@@ -23,6 +24,7 @@ const AUTOSCROLL_THRESHOLD = 2 * TOP_BAR_HEIGHT;
  */
 export default function Timeline({ trip, stops, editor, onOpenStop, ...listProps }) {
   const { haptics } = useServices().adapters;
+  const { formatDate, formatNumber } = useFormatters();
   const { startDate, endDate, currency } = trip;
   const isEditable = Boolean(editor);
   const rows = useMemo(
@@ -53,10 +55,16 @@ export default function Timeline({ trip, stops, editor, onOpenStop, ...listProps
     setDroppedRows(null);
   }
 
+  function announceMove(stop, { index, date }) {
+    const parts = [formatNumber(index + 1), stop.name, date && formatDate(date, 'full')];
+    AccessibilityInfo.announceForAccessibility(parts.filter(Boolean).join(', '));
+  }
+
   const openStop = useStableCallback(onOpenStop);
   const addStop = useStableCallback((date) => editor.addStop(date));
   const moveStopBy = useStableCallback((stop, rowOffset) => {
     const index = rows.findIndex((row) => row.key === stop.id);
+    announceMove(stop, getDropTarget(rows, index, index + rowOffset));
     moveRow(index, index + rowOffset);
   });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_GPX_MEGABYTES, MAX_WAYPOINT_COUNT } from '../../../functions/domain/gpx/parseGpx.js';
 import Button from '../../ui/Button.js';
@@ -16,13 +17,21 @@ function getFileErrorMessage(t, { code, details }) {
 export default function ImportGpxScreen({ route }) {
   const { t } = useTranslation();
   const { fileName, isReading, preview, error, pickFile } = useGpxFile();
+  const initialTripId = route.params?.tripId ?? null;
+  const [draft, setDraft] = useState({ tripId: initialTripId, title: null });
+
+  function pickAnotherFile(currentDraft) {
+    setDraft(currentDraft);
+    pickFile();
+  }
 
   if (preview) {
     return (
       <GpxImportForm
         preview={preview}
-        initialTripId={route.params?.tripId ?? null}
-        onPickFile={pickFile}
+        initialTripId={initialTripId}
+        draft={draft}
+        onPickFile={pickAnotherFile}
       />
     );
   }

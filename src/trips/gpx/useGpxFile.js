@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../core/ServicesContext.js';
 import { readGpxFile } from './readGpxFile.js';
@@ -11,6 +11,7 @@ export function useGpxFile() {
   const { t } = useTranslation();
   const { files } = useServices().adapters;
   const [state, setState] = useState({});
+  const isPickingRef = useRef(false);
 
   function getDefaultName(number, source) {
     if (source !== 'track') return t('gpx.waypointName', { number });
@@ -18,6 +19,9 @@ export function useGpxFile() {
   }
 
   async function pickFile() {
+    // The system picker rejects a second request while it is open.
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
     let file = null;
     try {
       file = await files.pickFile();
@@ -26,6 +30,8 @@ export function useGpxFile() {
       setState({ fileName: file.name, preview: await readGpxFile(file, getDefaultName) });
     } catch (error) {
       setState({ fileName: file?.name, error });
+    } finally {
+      isPickingRef.current = false;
     }
   }
 

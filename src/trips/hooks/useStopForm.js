@@ -65,7 +65,7 @@ export function useStopForm(trip, stop) {
     await (stop.id ? updateStop(values) : addStop(values));
     adapters.haptics.playSuccess();
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return {

@@ -24,7 +24,8 @@ export function useTripMenuActions(trip) {
     const title = t('trip.copyTitle', {
       title: truncateText(trip.title, MAX_TITLE_LENGTH - suffixLength, ''),
     });
-    navigation.replace('Trip', { tripId: await tripService.duplicateTrip(trip.id, { title }) });
+    const copyId = await tripService.duplicateTrip(trip.id, { title });
+    if (navigation.isFocused()) navigation.replace('Trip', { tripId: copyId });
     showSnackbar({ message: t('trip.duplicated') });
   }
 

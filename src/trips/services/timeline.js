@@ -4,7 +4,7 @@
 import { groupStopsByDay } from '../../../functions/domain/itinerary.js';
 import { countDays, listDates } from './calendarDates.js';
 
-// On a longer trip the days without a stop would bury the stops.
+// On a longer trip the days without a stop would outnumber the stops.
 const MAX_LISTED_DAY_COUNT = 31;
 
 /** Returns every date of the trip, or none when it has no date range or a long one. */

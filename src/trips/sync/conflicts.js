@@ -72,7 +72,7 @@ function createRetryDrafts({ reason, operations }, trip) {
   return operations;
 }
 
-/** Returns the two ways out of a conflict of `listConflicts`. */
+/** Returns the two resolutions of a conflict of `listConflicts`. */
 export function createConflictResolver({ getUserQueue, getTrip }) {
   /** Drops the traveler's change and keeps the server's version. */
   async function discardConflict({ operations }) {

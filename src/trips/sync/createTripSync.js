@@ -4,6 +4,7 @@ import { createTripError } from './createTripError.js';
 import { openTripSession } from './openTripSession.js';
 import { watchTripList } from './watchTripList.js';
 
+const READ_RETRY_DELAY_MS = 2000;
 const INITIAL_STATE = {
   tripsById: {},
   // The local copies have been read.
@@ -40,7 +41,7 @@ export function createTripSync({ adapters, connectivityStore, operationQueue }) 
       firestore: backend.firestore,
       userId: userQueue.userId,
       onTrips: (trips) => {
-        // The SDK can report its cache before the server's first answer, although it is online.
+        // The first list ends an earlier failure to fetch it.
         if (!isListed) setState({ isUnreachable: false });
         isListed = true;
         session.setListedTrips(trips);
@@ -55,12 +56,24 @@ export function createTripSync({ adapters, connectivityStore, operationQueue }) 
 
   function startForUser(userQueue) {
     let isStopped = false;
-    openTripSession({ userQueue, callFunction: backend.callFunction }).then(
-      (session) => !isStopped && startSession(userQueue, session),
-      () => !isStopped && tripStore.setState({ isLoaded: true, isUnreachable: true }),
-    );
+    let retryTimer = null;
+
+    function handleReadError() {
+      tripStore.setState({ isLoaded: true, isUnreachable: true });
+      retryTimer = setTimeout(openSession, READ_RETRY_DELAY_MS);
+    }
+
+    function openSession() {
+      openTripSession({ userQueue, callFunction: backend.callFunction }).then(
+        (session) => !isStopped && startSession(userQueue, session),
+        () => !isStopped && handleReadError(),
+      );
+    }
+
+    openSession();
     return () => {
       isStopped = true;
+      clearTimeout(retryTimer);
       activeSync?.flusher.stop();
       activeSync?.stopWatching();
       activeSync = null;

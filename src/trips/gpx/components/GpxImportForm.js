@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH, TRIP_FIELD_SCHEMAS } from '../../../../functions/domain/trip.js';
+import SessionFooter from '../../../account/components/SessionFooter.js';
 import { useServices } from '../../../core/ServicesContext.js';
 import { useAsyncAction } from '../../../core/useAsyncAction.js';
 import Button from '../../../ui/Button.js';
@@ -28,25 +29,33 @@ function renderWaypoint({ item, index }) {
   return <WaypointRow stop={item} number={index + 1} />;
 }
 
-/** Shows the `preview` of `readGpxFile` and imports it, all or nothing. */
-export default function GpxImportForm({ preview, initialTripId, onPickFile }) {
+/**
+ * Shows the `preview` of `readGpxFile` and imports it, all or nothing. `draft` is `{ tripId, title }`
+ * as entered for an earlier file, and `onPickFile` receives the current one.
+ */
+export default function GpxImportForm({ preview, initialTripId, draft, onPickFile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { adapters, tripService } = useServices();
   const showSnackbar = useSnackbar();
-  const [tripId, setTripId] = useState(initialTripId);
-  const { control, formState, handleSubmit } = useForm({
+  const [tripId, setTripId] = useState(draft.tripId);
+  const { control, formState, getValues, handleSubmit } = useForm({
     resolver: zodResolver(newTripSchema),
-    defaultValues: { title: preview.title },
+    defaultValues: { title: draft.title ?? preview.title },
   });
   const allowLeaving = useUnsavedInputGuard(formState.isDirty);
   const { stops, skippedWaypoints } = preview;
   const hasStops = stops.length > 0;
 
+  function pickAnotherFile() {
+    onPickFile({ tripId, title: formState.isDirty ? getValues('title') : draft.title });
+  }
+
   function showTrip(importedTripId) {
     adapters.haptics.playSuccess();
     showSnackbar({ message: t('gpx.imported', { count: stops.length }) });
     allowLeaving();
+    if (!navigation.isFocused()) return;
     if (importedTripId === initialTripId) navigation.goBack();
     else navigation.replace('Trip', { tripId: importedTripId });
   }
@@ -65,7 +74,7 @@ export default function GpxImportForm({ preview, initialTripId, onPickFile }) {
 
   const header = (
     <View style={styles.header}>
-      <GpxSummary preview={preview} onPickFile={onPickFile} />
+      <GpxSummary preview={preview} onPickFile={pickAnotherFile} />
       {hasStops && <DestinationField tripId={tripId} onChange={setTripId} />}
       {hasStops && !tripId && (
         <FormTextField
@@ -83,14 +92,14 @@ export default function GpxImportForm({ preview, initialTripId, onPickFile }) {
   );
 
   const footer = hasStops && (
-    <>
+    <SessionFooter>
       <ErrorBanner error={importAction.error} />
       <Button
         label={t('gpx.confirm', { count: stops.length })}
         isLoading={importAction.isPending}
         onPress={() => importAction.runAction()}
       />
-    </>
+    </SessionFooter>
   );
 
   return (
