@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { canManageTrip } from '../../functions/domain/trip.js';
 import SignedOutState from '../account/components/SignedOutState.js';
 import { useSession } from '../account/hooks/useSession.js';
+import TripSummary from '../trips/components/TripSummary.js';
 import { useTrip } from '../trips/sync/useTrip.js';
 import EmptyState from '../ui/EmptyState.js';
 import Screen from '../ui/Screen.js';
@@ -9,7 +10,8 @@ import Skeleton from '../ui/Skeleton.js';
 import MemberSharing from './components/MemberSharing.js';
 import NeedsConnectionState from './components/NeedsConnectionState.js';
 import OwnerSharing from './components/OwnerSharing.js';
-import TripHeading from './components/TripHeading.js';
+
+const THUMBNAIL_SIZE = 56;
 
 export default function ShareTripScreen({ route }) {
   const { t } = useTranslation();
@@ -40,7 +42,7 @@ export default function ShareTripScreen({ route }) {
 
   return (
     <Screen title={isOwner ? t('sharing.title') : t('sharing.people.title')}>
-      {trip && <TripHeading trip={trip} />}
+      {trip && <TripSummary accessible trip={trip} thumbnailSize={THUMBNAIL_SIZE} />}
       {renderContent()}
     </Screen>
   );

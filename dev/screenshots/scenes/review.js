@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getDatabase } from '../../../functions/common/admin.js';
+import { summarizePlace } from '../../../functions/suggestions/suggestionDocuments.js';
+import { createPlace, seedPlaces } from '../../../test/support/catalogue.js';
 import { seedSuggestions } from '../../../test/support/suggestions.js';
 import { toPoint } from '../../sampleTown/layout.js';
 import { TEST_ACCOUNTS } from '../../seed/accounts.js';
@@ -94,6 +96,18 @@ const REVIEW_SCENES = [
       await seedSceneSuggestion(preview, CORRECTION_OF_MISSING_PLACE);
       await openReview(preview, CORRECTION_OF_MISSING_PLACE.place.name);
       await preview.waitForText('This place is no longer on the map.');
+    },
+  },
+  {
+    name: 'review-correction-removes-place',
+    async prepare(preview) {
+      const [place] = await seedPlaces([
+        createPlace({ ...PARK, category: 'water', name: 'Park tap' }),
+      ]);
+      const correction = { kind: 'correction', placeId: place.id, payload: { potability: 'no' } };
+      await seedSceneSuggestion(preview, { ...correction, place: summarizePlace(place) });
+      await openReview(preview, place.name);
+      await preview.waitForText(/^Approving removes/);
     },
   },
   {

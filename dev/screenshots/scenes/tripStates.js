@@ -25,7 +25,7 @@ const ARCTIC_TRIP = {
 };
 
 /** Signs a new account in and opens its only trip. */
-async function openOwnTrip(preview, trip) {
+export async function openOwnTrip(preview, trip) {
   const account = await createAccount();
   const { tripId, stopIds } = await seedTrip(account, trip);
   await preview.signIn(account);
@@ -70,16 +70,6 @@ export const SCENES = [
       const { account, tripId } = await openOwnTrip(preview, EMPTY_TRIP);
       await writeTripOperations(account, tripId, [{ entityId: tripId, op: 'delete' }]);
       await preview.waitForText('This trip is no longer available');
-    },
-  },
-  {
-    name: 'stop-form-signed-out',
-    async prepare(preview) {
-      await openOwnTrip(preview, EMPTY_TRIP);
-      await preview.press('Add stop');
-      await preview.typeText('Name', 'Farm shop');
-      await preview.signOut();
-      await preview.waitForText('Sign in');
     },
   },
   { name: 'trip-signed-out', prepare: endSession },

@@ -42,6 +42,7 @@ describe('names and notes', () => {
   test.each([
     ['<cmt>Gate shuts at 21:00</cmt><desc>Pitch 4</desc>', 'Gate shuts at 21:00\nPitch 4'],
     ['<desc>Open <b class="x">daily</b> 9-5<br/>Fee</desc>', 'Open daily 9-5\nFee'],
+    ['<desc><p>Pitch 4</p><p>10 EUR</p></desc>', 'Pitch 4\n10 EUR'],
     ['<cmt>Pitch 4</cmt><desc>Pitch 4</desc>', 'Pitch 4'],
     [`<desc><![CDATA[${createTrack(4)}]]></desc>`, createTrack(4)],
   ])('%j gives its note', (elements, note) => {

@@ -17,6 +17,7 @@ const PARSER_OPTIONS = {
   // Keeps text around child elements in sequence, as in `Open <b>daily</b> 9-5`.
   preserveOrder: true,
 };
+const LINE_ENDING_ELEMENTS = ['br', 'p', 'div', 'li', 'tr'];
 const GPX_START_TAG = /<(?:[\w.-]+:)?gpx[\s/>]/;
 
 function decodeBytes(bytes) {
@@ -61,7 +62,8 @@ export function getChildren(element, name) {
 function getNodeText({ ':@': attributes, ...node }) {
   const [[name, content]] = Object.entries(node);
   if (name === '#text') return content;
-  return name === 'br' ? '\n' : content.map(getNodeText).join('');
+  const text = content.map(getNodeText).join('');
+  return LINE_ENDING_ELEMENTS.includes(name) ? `${text}\n` : text;
 }
 
 /** Returns the trimmed text of the first child `name`, including that of its descendants. */

@@ -20,7 +20,7 @@ import NearestSheet from './NearestSheet.js';
 import PlaceSheet from './PlaceSheet.js';
 
 const ZOOM_IN_STEP = 5;
-// In a lower view the location banner, which has the same action, overlaps the "Near me" button.
+// Below this view height the location banner, which has the same action, overlaps the "Near me" button.
 const MIN_HEIGHT_FOR_BANNER_AND_BUTTON = 220;
 
 export default function AmenityMap({ navigation, route }) {

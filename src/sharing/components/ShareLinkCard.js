@@ -29,7 +29,7 @@ function ActiveLink({ title, url }) {
   return (
     <>
       <View style={styles.urlFrame}>
-        <Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.url}>
+        <Text variant="secondary" color="textMuted" numberOfLines={1}>
           {url}
         </Text>
       </View>
@@ -110,5 +110,4 @@ export default function ShareLinkCard({ trip, link }) {
 const useStyles = createStyles(({ colors }) => ({
   content: { gap: SPACING.md, padding: 14 },
   urlFrame: { padding: SPACING.md, borderRadius: RADIUS.field, backgroundColor: colors.background },
-  url: { writingDirection: 'ltr' },
 }));

@@ -123,7 +123,7 @@ export default function StopPanel({
         ))}
       </Card>
       <Row isWrapping style={styles.footer}>
-        <Text selectable variant="tag" color="textMuted" style={styles.coordinates}>
+        <Text selectable variant="tag" color="textMuted">
           {formatCoordinates(stop)}
         </Text>
         <OsmAttribution />
@@ -136,5 +136,4 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   button: { flexGrow: 1, paddingHorizontal: SPACING.md },
   footer: { justifyContent: 'space-between' },
-  coordinates: { writingDirection: 'ltr' },
 });
