@@ -3,9 +3,15 @@ import { act, waitFor } from '@testing-library/react-native';
 import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { submitSignIn } from '../support/accounts.js';
 import { createAccount } from '../support/clients.js';
-import { expectStoredTrip, openNewTripForm, openSeededTrip } from '../support/itinerary.js';
+import {
+  chooseTripAction,
+  expectStoredTrip,
+  openNewTripForm,
+  openSeededTrip,
+} from '../support/itinerary.js';
 import { launchApp } from '../support/launchApp.js';
 import { listSuggestions } from '../support/suggestions.js';
+import { FILE_WITH_INVALID_WAYPOINT } from '../support/sync/createGpxFile.js';
 import { launchOnTrip } from '../support/sync/tripActions.js';
 import { seedTrip } from '../support/trips.js';
 
@@ -77,6 +83,29 @@ test('the trip form creates its trip after sign-in', async () => {
 
   await app.findByText('No stops yet');
   expect(app.getAllByText('Coast road')).not.toHaveLength(0);
+});
+
+test("the trip form saves an existing trip's title after sign-in", async () => {
+  const { app, account, tripId } = await openSeededTrip({});
+  await chooseTripAction(app, 'Edit trip');
+  await app.typeText('Title', 'Coast road');
+
+  await signInAgain(app, account);
+  await app.findByRole('button', { name: 'Save', busy: false });
+  await app.pressButton('Save');
+
+  await expectStoredTrip(tripId, { title: 'Coast road' });
+});
+
+test('the import form still names its destination', async () => {
+  const { app } = await openSeededTrip({}, { pickedFile: FILE_WITH_INVALID_WAYPOINT });
+  await chooseTripAction(app, 'Import GPX');
+  await app.pressButton('Choose a file');
+
+  await endAuthSession(app);
+
+  await app.findByText('You have been signed out');
+  expect(app.getByRole('button', { name: 'Import into' })).toHaveTextContent(/Lake weekend/);
 });
 
 test('the suggestion form sends its input after sign-in', async () => {

@@ -8,7 +8,7 @@ const TAB_NAMES = ['Map', 'Profile'];
 // The controls that lead from an open trip to the screen on which the session ends.
 const CONTROL_NAMES_BY_SCENE = {
   'stop-form': ['Add stop'],
-  'trip-form': ['More actions', 'Edit trip'],
+  'trip-form': ['More actions', 'Edit trip', 'Start date', 'Done'],
   gpx: ['More actions', 'Import GPX', 'Choose a file'],
   sync: ['Synced'],
   share: ['Share'],

@@ -5,6 +5,7 @@ import Card from '../../../ui/Card.js';
 import ModalSheet from '../../../ui/ModalSheet.js';
 import RadioRow from '../../../ui/RadioRow.js';
 import SelectField from '../../../ui/SelectField.js';
+import { useRetainedTrip } from '../../hooks/useRetainedTrip.js';
 import { useTrips } from '../../sync/useTrips.js';
 
 /** Chooses between a new trip (`tripId` null) and the trips whose stops the user can edit. */
@@ -14,6 +15,7 @@ export default function DestinationField({ tripId, onChange }) {
   const editableTrips = useTrips()
     .trips.filter(({ role }) => canEditStops(role))
     .sort((first, second) => second.updatedAt - first.updatedAt);
+  const { trip } = useRetainedTrip(tripId);
   if (editableTrips.length === 0 && !tripId) return null;
 
   const options = [{ id: null, title: t('gpx.newTrip') }, ...editableTrips];
@@ -27,7 +29,7 @@ export default function DestinationField({ tripId, onChange }) {
     <>
       <SelectField
         label={t('gpx.destination')}
-        value={options.find(({ id }) => id === tripId)?.title}
+        value={tripId ? trip?.title : t('gpx.newTrip')}
         onPress={() => setIsOpen(true)}
       />
       <ModalSheet isVisible={isOpen} title={t('gpx.destination')} onClose={() => setIsOpen(false)}>
